@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '../common/calendar.js';
 import { VITAL_KINDS } from '../vitals/kinds.js';
 import { dayNumber, isSummarised, summarise } from './days.js';
+import { ILLNESS_HISTORY_DAYS } from './illness.js';
 
 /**
  * @typedef {object} Twin Plain JSON, never changed in place. It depends only on which readings
@@ -15,7 +16,14 @@ import { dayNumber, isSummarised, summarise } from './days.js';
 
 export const TWIN_VERSION = 1;
 
-const WINDOW_DAYS = { hr: 60, bp: 60, glucose: 30, spo2: 45, steps: 60, weight: 30 };
+const WINDOW_DAYS = {
+  hr: ILLNESS_HISTORY_DAYS,
+  bp: 60,
+  glucose: 30,
+  spo2: 45,
+  steps: ILLNESS_HISTORY_DAYS,
+  weight: 30,
+};
 export const HISTORY_DAYS = Math.max(...Object.values(WINDOW_DAYS));
 const TRACE_SPAN = 4 * HOUR;
 
