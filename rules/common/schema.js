@@ -5,6 +5,7 @@ import { CURRENCIES, toMinor } from './money.js';
 import { toE164 } from './phone.js';
 import { Problem } from './problem.js';
 
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const UNSTORABLE = /\0|\p{Surrogate}/u;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
@@ -31,11 +32,7 @@ const must = (test, code) => value => {
 
 /** Field builders. A custom rule throws a `Problem`; `check` reports it under the field's name. */
 export const field = {
-  id: () =>
-    joi
-      .string()
-      .lowercase()
-      .pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/),
+  id: () => joi.string().lowercase().pattern(ID_PATTERN),
   text: (max = 200) => joi.string().trim().max(max),
   /** Text that a form may leave blank. */
   optionalText: (max = 200) => field.text(max).empty(['', null]),

@@ -1,0 +1,45 @@
+#!/usr/bin/env node
+import closeWithGrace from 'close-with-grace';
+import { program } from 'commander';
+import { loggable } from '../src/core/errors.js';
+
+const { env } = process;
+
+function runUntilStopped(server) {
+  closeWithGrace({ delay: 15_000 }, async ({ err }) => {
+    if (err) server.app.log.fatal(loggable(err), 'Stopping after an unexpected error');
+    await server.close();
+  });
+}
+
+program.name('rafiq').enablePositionalOptions();
+
+program
+  .command('demo')
+  .description('Run the API and the app preview with an invented insurer, on loopback only')
+  .option('--in-memory', 'keep the database in memory')
+  .action(async ({ inMemory }) => {
+    const { startDemo } = await import('../src/demo/start.js');
+    runUntilStopped(await startDemo({ env, inMemory }));
+  });
+
+program
+  .command('serve')
+  .description('Run the production server')
+  .action(async () => {
+    const { createServer } = await import('../src/server.js');
+    const server = await createServer({ mode: 'production', env });
+    await server.services.jobs.start();
+    console.log(`Rafiq is listening at ${await server.listen()}`);
+    runUntilStopped(server);
+  });
+
+const office = program.command('office').description('The back office: a client of /staff/*');
+if (process.argv.includes('office')) {
+  await (await import('../src/office/commands.js')).addOfficeCommands(office);
+}
+
+program.parseAsync().catch(error => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,4 @@
+import routes from './routes.js';
+import texts from './texts.js';
+
+export default { routes, texts: [texts] };

@@ -1,0 +1,110 @@
+import { randomUUID, subtle } from 'node:crypto';
+import { DAY, MINUTE } from '@rafiq/rules/common/calendar';
+import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
+import { sameSecret } from '../core/crypto.js';
+import { signInRequired } from '../core/errors.js';
+
+const ACCESS_LIFETIME = 15 * MINUTE;
+export const SESSION_IDLE_LIMIT = 90 * DAY;
+const RACE_GRACE = MINUTE;
+
+const signingKeys = new WeakMap();
+function signingKey(crypto) {
+  if (!signingKeys.has(crypto)) {
+    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    signingKeys.set(
+      crypto,
+      subtle.importKey('raw', crypto.keyFor('access token'), algorithm, false, ['sign', 'verify']),
+    );
+  }
+  return signingKeys.get(crypto);
+}
+
+const refreshTokenOf = (crypto, id, generation) =>
+  `${id}.${generation}.${crypto.hash('refresh token', `${id}.${generation}`)}`;
+
+async function tokensFor({ crypto, now }, { id, userId, generation }) {
+  const accessToken = await new SignJWT({ sid: id, gen: generation })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(userId)
+    .setExpirationTime(new Date(+now + ACCESS_LIFETIME))
+    .sign(await signingKey(crypto));
+  return { accessToken, refreshToken: refreshTokenOf(crypto, id, generation), userId };
+}
+
+export async function startSession(ctx, userId) {
+  const session = { id: randomUUID(), userId, generation: 0, rotatedAt: ctx.now };
+  await ctx.db.insertInto('sessions').values(session).execute();
+  return tokensFor(ctx, session);
+}
+
+/** Ends the sign-ins whose `column` (`id` or `userId`) has this value, and closes their sockets. */
+export async function endSessions(ctx, column, value) {
+  const ended = await ctx.db
+    .updateTable('sessions')
+    .set({ endedAt: ctx.now })
+    .where(column, '=', value)
+    .where('endedAt', 'is', null)
+    .returning('id')
+    .execute();
+  for (const { id } of ended) ctx.afterCommit(() => ctx.realtime.endSession(id));
+  return ended.length;
+}
+
+/**
+ * Rotates a refresh token. The token before the current one is still answered while the current
+ * pair has never been used, since that answer may have been lost. Any other old token has been
+ * copied, and ends the sign-in.
+ */
+export async function refreshSession(ctx, token) {
+  const [id, written] = token.split('.');
+  if (!sameSecret(token, refreshTokenOf(ctx.crypto, id, written))) throw signInRequired();
+  const generation = Number(written);
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!session || session.endedAt || ctx.now - session.rotatedAt > SESSION_IDLE_LIMIT)
+    throw signInRequired();
+
+  if (generation === session.generation) {
+    const rotated = { generation: generation + 1, usedGeneration: generation, rotatedAt: ctx.now };
+    await ctx.db.updateTable('sessions').set(rotated).where('id', '=', id).execute();
+    return tokensFor(ctx, { ...session, ...rotated });
+  }
+  const answerWasLost =
+    session.usedGeneration < session.generation || ctx.now - session.rotatedAt < RACE_GRACE;
+  if (generation === session.generation - 1 && answerWasLost) return tokensFor(ctx, session);
+  await endSessions(ctx, 'id', id);
+  ctx.audit('session.tokenReused', { subjectId: session.userId });
+  return signInRequired();
+}
+
+/** The actor behind an access token, with their family, principal first, in one query. */
+export async function identifyMember({ db, crypto, clock }, token, { at = clock.now() } = {}) {
+  const { payload } = await jwtVerify(token, await signingKey(crypto), {
+    algorithms: ['HS256'],
+    currentDate: at,
+  }).catch(() => {
+    throw signInRequired();
+  });
+  const { rows } = await sql`
+    select s.used_generation, m.id, m.user_id, m.relation, m.date_of_birth, m.consent_at
+    from sessions s join members m using (user_id)
+    where s.id = ${payload.sid} and s.ended_at is null
+    order by m.relation <> 'self', m.date_of_birth
+  `.execute(db);
+  if (!rows.length) throw signInRequired();
+  if (payload.gen > rows[0].usedGeneration) {
+    await db
+      .updateTable('sessions')
+      .set({ usedGeneration: payload.gen })
+      .where('id', '=', payload.sid)
+      .where('usedGeneration', '<', payload.gen)
+      .execute();
+  }
+  return { kind: 'member', id: payload.sub, sessionId: payload.sid, family: rows };
+}

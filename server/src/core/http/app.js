@@ -1,0 +1,47 @@
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { sql } from 'kysely';
+import { errorBody, notFound, toRefusal } from '../errors.js';
+import { languageOf } from '../i18n.js';
+import { openApiOptions } from './openapi.js';
+import { addRoute } from './routes.js';
+
+export const createApp = config =>
+  Fastify({
+    logger: { level: config.logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: 64 * 1024,
+  });
+
+/** Adds the API to a Fastify instance: each feature's plugin and routes, and the error format. */
+export async function mountApi(app, services) {
+  const refuse = (error, request, reply) => {
+    const refusal = toRefusal(error);
+    if (refusal.status >= 500 && refusal !== error) {
+      services.onError(error, `${request.method} ${request.routeOptions.url} failed`);
+    }
+    const t = services.translate[languageOf(request.headers['accept-language'])];
+    reply.code(refusal.status).send(errorBody(refusal, t));
+  };
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
+  app.decorateRequest('actor');
+  app.addHook('onRequest', (request, reply, done) => {
+    // The app sets its countdowns by this, so a phone with a wrong clock still shows true ones.
+    reply.header('server-time', services.clock.now().getTime()).header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(multipart);
+  await app.register(swagger, openApiOptions);
+  for (const feature of services.features) await feature.plugin?.(app, services);
+  for (const { name, routes = [] } of services.features) {
+    for (const route of routes) addRoute(app, services, { ...route, feature: name });
+  }
+  app.get('/openapi.json', () => app.swagger());
+  app.get('/health', async () => {
+    await sql`select 1`.execute(services.db);
+    return { status: 'ready' };
+  });
+}
