@@ -1,0 +1,30 @@
+import { Problem } from '../common/problem.js';
+import { field, joi } from '../common/schema.js';
+
+export const UNIT_CHOICES = { glucose: ['mg/dL', 'mmol/L'], weight: ['kg', 'lb'] };
+
+/** The notification topics that a member may silence. Health alerts are not among them. */
+export const MUTABLE_TOPICS = ['claims', 'approvals', 'callbacks', 'care', 'forms'];
+
+function refuseAlerts(topics) {
+  if (topics.includes('alerts')) throw new Problem('alertsAlwaysOn');
+  if (topics.some(topic => !MUTABLE_TOPICS.includes(topic))) {
+    throw new Problem('notAChoice', { choices: MUTABLE_TOPICS.join(', ') });
+  }
+  return [...new Set(topics)];
+}
+
+export const preferencesSchema = joi.object({
+  units: joi.object({
+    glucose: field.oneOf(UNIT_CHOICES.glucose),
+    weight: field.oneOf(UNIT_CHOICES.weight),
+  }),
+  muted: joi.array().items(field.text(40)).max(40).custom(refuseAlerts),
+});
+
+/** Preferences after a change that names only what differs. */
+export const withPreferences = (current, change) => ({
+  ...current,
+  ...change,
+  units: { ...current.units, ...change.units },
+});
