@@ -61,7 +61,9 @@ const answersOf = (fields, schemaOf) =>
 
 /** The `{ answers }` that a form can be submitted with. */
 export const submissionSchema = fields =>
-  answersOf(fields, item => ANSWERS[item.type](item).presence(item.required ? 'required' : 'optional'));
+  answersOf(fields, item =>
+    ANSWERS[item.type](item).presence(item.required ? 'required' : 'optional'),
+  );
 
 /** A draft keeps whatever was typed, even a half-written number, for the member to come back to. */
 export const draftSchema = fields =>
