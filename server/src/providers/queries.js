@@ -70,8 +70,8 @@ export async function filtersOf(db) {
   return { cities, tiers: tiers.map(({ tier }) => tier) };
 }
 
-/** The provider in the network that a `providerId` field names, by id or by code. */
-export async function providerNamed(db, providerId) {
+/** The provider in the network that a field names, by id or by code. */
+export async function providerNamed(db, providerId, fieldName = 'providerId') {
   const provider = await db
     .selectFrom('providers')
     .selectAll()
@@ -80,7 +80,7 @@ export async function providerNamed(db, providerId) {
     )
     .where(sql.ref('active'))
     .executeTakeFirst();
-  if (!provider) throw badField('providerId', 'providerUnknown', {}, 404);
+  if (!provider) throw badField(fieldName, 'providerUnknown', {}, 404);
   return provider;
 }
 
@@ -94,3 +94,10 @@ export function saveProvider(db, given) {
     .returningAll()
     .executeTakeFirst();
 }
+
+/** What a booking or an order shows of the provider whose id is in `column`. */
+export const providerSummary = column => sql`(
+  select json_build_object(
+    'id', p.id, 'name', name, 'nameAr', name_ar, 'address', p.address, 'addressAr', address_ar, 'phone', phone
+  ) from providers p where p.id = ${sql.ref(column)}
+)`;
