@@ -1,56 +1,93 @@
-import { check } from '@rafiq/rules/common/schema';
-import { parse } from 'csv-parse/sync';
+import { HOUR } from '@rafiq/rules/common/calendar';
+import { Problem } from '@rafiq/rules/common/problem';
+import { field, joi } from '@rafiq/rules/common/schema';
 import { staff } from '../core/access.js';
-import * as benefits from './benefits.js';
-import * as members from './members.js';
+import { listQuery, page } from '../core/page.js';
+import * as benefits from './kinds/benefits.js';
+import * as members from './kinds/members.js';
+import * as providers from './kinds/providers.js';
+import { mergeStaged } from './merge.js';
+import { headingKey } from './read/header.js';
+import { stageFile } from './staging.js';
+import texts from './texts.js';
+import { acceptFiles, FILE_TYPES } from './upload.js';
 
-const texts = {
-  errors: {
-    principalUnknown: {
-      en: 'No principal has this membership number.',
-      ar: 'لا يوجد عضو رئيسي برقم العضوية هذا.',
+const KINDS = { members, benefits, providers };
+const IMPORTERS = [...new Set(Object.values(KINDS).flatMap(kind => kind.roles))];
+
+/** Reads `name=name_en,code=id` into `{ name: 'name_en', code: 'id' }`. */
+const mappingField = kind =>
+  field.text(2000).custom(text => {
+    const columns = Object.keys(kind.row.describe().keys);
+    const pairs = text.split(',').map(pair => {
+      const [ours, theirs] = pair.split(/=(.*)/);
+      const name = columns.find(column => headingKey(column) === headingKey(ours));
+      if (!name || !theirs) throw new Problem('importMapping', { columns: columns.join(', ') });
+      return [name, theirs];
+    });
+    return Object.fromEntries(pairs);
+  });
+
+const importRoute = ([name, kind]) => ({
+  method: 'POST',
+  url: `/staff/imports/${name}`,
+  summary: `Import ${name} from CSV or xlsx. A file with any error changes nothing.`,
+  office: { command: `import ${name}`, progress: '/staff/imports/runs' },
+  access: staff(kind.roles),
+  file: { types: FILE_TYPES },
+  query: joi.object({
+    dryRun: joi.boolean().default(false).description('Show what would change, and change nothing'),
+    columns: mappingField(kind).description('Headings that differ, as ours=theirs,ours=theirs'),
+    dateOrder: field.oneOf(['dmy', 'mdy']).description('How to read 03/04/1990'),
+    decimalMark: field.oneOf(['point', 'comma']).description('How to read 1,250 and 1.250'),
+    sheet: field.text(64).description('The sheet to read, if several have the columns'),
+    id: field.id().description('An id for this run, to follow its progress'),
+  }),
+  prepare: ctx => stageFile(ctx, name, kind),
+  handler: ctx => mergeStaged(ctx, name, kind),
+});
+
+const runRoutes = [
+  {
+    method: 'GET',
+    url: '/staff/imports/runs',
+    summary: 'Imports, newest first, with the progress of those that are running',
+    office: {
+      command: 'import runs',
+      columns: ['createdAt', 'kind', 'staffName', 'dryRun', 'status', 'rows', 'created', 'updated'],
     },
+    access: staff(IMPORTERS),
+    audited: false,
+    query: listQuery({ id: field.id() }),
+    handler: ({ db, query }) =>
+      page(
+        db
+          .selectFrom('importRuns')
+          .selectAll()
+          .$if(Boolean(query.id), runs => runs.where('id', '=', query.id)),
+        query,
+      ),
+  },
+];
+
+/** A process that died in an import leaves its parked rows behind. */
+const clearInterrupted = {
+  name: 'interrupted imports',
+  due: ({ db, now }) =>
+    db
+      .selectFrom('importRuns')
+      .select('id')
+      .where('status', 'in', ['reading', 'saving'])
+      .where('createdAt', '<', new Date(now - 6 * HOUR)),
+  async run({ db }, { id }) {
+    await db.deleteFrom('importBatches').where('runId', '=', id).execute();
+    await db.updateTable('importRuns').set({ status: 'interrupted' }).where('id', '=', id).execute();
   },
 };
 
-async function importRows(ctx, kind) {
-  const records = parse(ctx.request.body, {
-    columns: true,
-    bom: true,
-    skip_empty_lines: true,
-    cast: text => text || undefined,
-  });
-  const checked = records.map(record => check(kind.row, record, ctx.config));
-  const errors = checked.flatMap(({ problems = {} }, index) =>
-    Object.entries(problems).map(([column, { code, params }]) => ({
-      row: index + 2,
-      column,
-      message: ctx.t(`errors.${code}`, params),
-    })),
-  );
-  const counts = { created: 0, updated: 0 };
-  if (errors.length) return { ...counts, errors };
-  const values = checked
-    .map(({ value }) => value)
-    .sort((a, b) => kind.comesFirst(b) - kind.comesFirst(a));
-  for (const value of values) counts[(await kind.apply(ctx, value)) ? 'created' : 'updated'] += 1;
-  return { ...counts, errors };
-}
-
-const routes = Object.entries({ members, benefits }).map(([name, kind]) => ({
-  method: 'POST',
-  url: `/staff/imports/${name}`,
-  summary: `Import ${name} from CSV`,
-  office: `import ${name}`,
-  access: staff(['admin']),
-  file: { types: ['text/csv'] },
-  bodyLimit: 5 * 1024 * 1024,
-  handler: ctx => importRows(ctx, kind),
-}));
-
 export default {
-  routes,
+  routes: [...Object.entries(KINDS).map(importRoute), ...runRoutes],
   texts: [texts],
-  plugin: app =>
-    app.addContentTypeParser('text/csv', { parseAs: 'string' }, async (_, text) => text),
+  sweeps: [clearInterrupted],
+  plugin: acceptFiles,
 };

@@ -18,7 +18,9 @@ async function demoToken(url) {
 
 async function payloadOf(route, body, path) {
   if (route.file) {
-    await access(path);
+    await access(path).catch(() => {
+      throw new Error(`There is no file at ${path}.`);
+    });
     return openAsBlob(path, { type: route.file.types[0] });
   }
   return route.body && new Blob([JSON.stringify(body)], { type: 'application/json' });

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { Option } from 'commander';
 import { loadFeatures } from '../features.js';
 import { call } from './call.js';
 import { print } from './print.js';
+import { showProgress } from './progress.js';
 
 const kebabCase = name => name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 
@@ -37,7 +39,7 @@ function optionOf(name, description) {
   });
 }
 
-function addCommand(office, route, { command, preset = {}, columns, summary = route.summary }) {
+function addCommand(office, route, { command, preset = {}, columns, progress, summary = route.summary }) {
   const [groupName, name] = command.split(' ');
   const group =
     office.commands.find(known => known.name() === groupName) ?? office.command(groupName);
@@ -60,11 +62,12 @@ function addCommand(office, route, { command, preset = {}, columns, summary = ro
     const given = { ...leaf.opts(), ...preset };
     const pick = part =>
       Object.fromEntries(Object.entries(given).filter(([key]) => key in keys[part]));
+    const stopShowing = progress && showProgress(progress, (given.id ??= randomUUID()), office.opts());
     const answer = await call(
       route,
       { args: leaf.args, query: pick('query'), body: pick('body') },
       office.opts(),
-    );
+    ).finally(stopShowing);
     await print(answer, { columns, ...office.opts() });
   });
 }

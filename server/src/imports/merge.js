@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { lock } from '../core/db/sql.js';
+import { MAX_LISTED } from './limits.js';
+import { runAll, snakeCase } from './sql.js';
+
+/** Unpacks a run's batches into the temporary table `incoming`, typed by the kind's `table`. */
+async function loadIncoming(ctx, kind, runId) {
+  const columns = Object.entries({ ...kind.table, integer: 'line' }).flatMap(([type, names]) =>
+    names.split(/\s+/).map(name => ({ name, type })),
+  );
+  const declared = rename => columns.map(({ name, type }) => `"${rename(name)}" ${type}`).join();
+  await runAll(ctx, `create temp table incoming (${declared(snakeCase)}) on commit drop`);
+  await sql`
+    insert into incoming select r.* from import_batches,
+      json_to_recordset(rows) as r (${sql.raw(declared(String))})
+    where run_id = ${runId}
+  `.execute(ctx.db);
+  await runAll(ctx, 'analyze incoming');
+}
+
+async function faultsAcrossRows(ctx, kind, refused) {
+  const faults = kind.faults(ctx, refused).map(fault => sql`(${fault})`);
+  const { rows } = await sql`
+    select distinct on (line, "column") * from (${sql.join(faults, sql` union all `)}) faults
+    order by line, "column", code limit ${MAX_LISTED}
+  `.execute(ctx.db);
+  return rows.map(({ line, column, code, other }) => ({ row: line, column, code, params: { other } }));
+}
+
+/** The kind's `outcome` has a row per record: `line`, `name`, `is_new` and the changed `fields`. */
+async function summarize({ db, query }, { outcome }) {
+  const { rows } = await sql`
+    select count(*) filter (where is_new) as created,
+      count(*) filter (where not is_new and fields <> '{}') as updated,
+      count(*) filter (where not is_new and fields = '{}') as unchanged
+    from (${outcome}) outcome
+  `.execute(db);
+  if (!query.dryRun) return rows[0];
+  const changes = await sql`
+    select line as row, name, case when is_new then 'create' else 'update' end as action,
+      case when is_new then '{}' else fields end as fields
+    from (${outcome}) outcome where is_new or fields <> '{}'
+    order by is_new, line limit ${MAX_LISTED}
+  `.execute(db);
+  return { ...rows[0], changes: changes.rows };
+}
+
+/**
+ * The short half of an import, in one write: compares the parked rows with one another and with what
+ * is stored, then stores all of them or, after any error, none.
+ */
+export async function mergeStaged(ctx, kindName, kind) {
+  const { id, refused, complete, ignoredColumns = [], errors } = ctx.prepared;
+  const { dryRun } = ctx.query;
+  let summary = { created: 0, updated: 0, unchanged: 0 };
+  if (complete) {
+    await lock(ctx.db, `import ${kindName}`);
+    await loadIncoming(ctx, kind, id);
+    await kind.compare?.(ctx);
+    errors.push(...(await faultsAcrossRows(ctx, kind, refused)));
+  }
+  if (!errors.length) {
+    summary = await summarize(ctx, kind);
+    if (!dryRun) await kind.apply(ctx);
+  }
+
+  const { changes, ...counts } = summary;
+  const status = errors.length ? 'refused' : 'done';
+  await ctx.db.deleteFrom('importBatches').where('runId', '=', id).execute();
+  await ctx.db.updateTable('importRuns').set({ status, ...counts }).where('id', '=', id).execute();
+  ctx.audit(`import.${kindName}`, { subjectId: id, data: { status, dryRun, ...counts } });
+  return {
+    ...counts,
+    ...(dryRun && { dryRun, changes }),
+    ...(ignoredColumns.length && { ignoredColumns }),
+    ...(errors.length >= MAX_LISTED && { moreErrors: true }),
+    errors: errors
+      .sort((a, b) => a.row - b.row)
+      .slice(0, MAX_LISTED)
+      .map(({ row, column, code, params }) => ({
+        row,
+        column,
+        message: ctx.t(`errors.${code}`, params),
+      })),
+  };
+}

@@ -1,0 +1,65 @@
+import { Problem } from '@rafiq/rules/common/problem';
+import { check } from '@rafiq/rules/common/schema';
+import { MAX_ROWS } from '../limits.js';
+import { contentOf } from './cells.js';
+import { csvSheets } from './csv.js';
+import { findHeader, isBlank } from './header.js';
+import { openScratch } from './scratch.js';
+
+const ZIP = '504b0304';
+const OLD_OR_LOCKED_WORKBOOK = 'd0cf11e0';
+
+function readRow(kind, header, cells, options) {
+  const raw = {};
+  header.names.forEach((name, index) => name && (raw[name] = cells[index]));
+  // A stray delimiter moves every later cell, so nothing else in the row can be believed.
+  if (!isBlank(cells.slice(header.names.length))) {
+    return { raw, problems: { '': new Problem('importExtraCells') } };
+  }
+  const record = {};
+  const unread = {};
+  for (const [name, cell] of Object.entries(raw)) {
+    try {
+      const content = contentOf(cell);
+      if (content !== undefined) record[name] = (kind.cells[name] ?? String)(content, options, raw);
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      unread[name] = error;
+    }
+  }
+  const { value, problems } = check(kind.row, record, options);
+  return problems || Object.keys(unread).length
+    ? { raw, problems: { ...problems, ...unread } }
+    : { value };
+}
+
+async function sheetsOf(file, spill) {
+  const { buffer } = await file.read({ buffer: Buffer.alloc(4), position: 0 });
+  const signature = buffer.toString('hex');
+  if (signature === OLD_OR_LOCKED_WORKBOOK) throw new Problem('importWorkbook');
+  if (signature !== ZIP) return csvSheets(file, (await file.stat()).size);
+  return (await import('./workbook.js')).workbookSheets(file, spill);
+}
+
+/**
+ * Streams a CSV or xlsx file as `{ row, share, value }`, or `{ row, raw, problems }` for a row that
+ * is refused. Rows are numbered as a spreadsheet shows them. A fault of the whole file is thrown.
+ */
+export async function* readRecords(file, kind, options, onHeader) {
+  const { keys } = kind.row.describe();
+  const columns = Object.keys(keys);
+  const required = columns.filter(name => keys[name].flags?.presence === 'required');
+  const spill = await openScratch();
+  try {
+    const header = await findHeader(await sheetsOf(file, spill), { ...options, columns, required });
+    onHeader(header);
+    const repeatsHeader = cells => header.cells.every((heading, at) => heading === cells[at]);
+    for await (const { number: row, cells, share } of header.sheet.rows()) {
+      if (row <= header.number || isBlank(cells) || repeatsHeader(cells)) continue;
+      if (row - header.number > MAX_ROWS) throw new Problem('importRows', { limit: MAX_ROWS, row });
+      yield { row, share, ...readRow(kind, header, cells, options) };
+    }
+  } finally {
+    await spill.close();
+  }
+}
