@@ -12,7 +12,7 @@ function runUntilStopped(server) {
   });
 }
 
-program.name('rafiq').enablePositionalOptions();
+program.name('rafiq');
 
 program
   .command('demo')

@@ -81,7 +81,11 @@ const clearInterrupted = {
       .where('createdAt', '<', new Date(now - 6 * HOUR)),
   async run({ db }, { id }) {
     await db.deleteFrom('importBatches').where('runId', '=', id).execute();
-    await db.updateTable('importRuns').set({ status: 'interrupted' }).where('id', '=', id).execute();
+    await db
+      .updateTable('importRuns')
+      .set({ status: 'interrupted' })
+      .where('id', '=', id)
+      .execute();
   },
 };
 

@@ -24,7 +24,12 @@ async function faultsAcrossRows(ctx, kind, refused) {
     select distinct on (line, "column") * from (${sql.join(faults, sql` union all `)}) faults
     order by line, "column", code limit ${MAX_LISTED}
   `.execute(ctx.db);
-  return rows.map(({ line, column, code, other }) => ({ row: line, column, code, params: { other } }));
+  return rows.map(({ line, column, code, other }) => ({
+    row: line,
+    column,
+    code,
+    params: { other },
+  }));
 }
 
 /** The kind's `outcome` has a row per record: `line`, `name`, `is_new` and the changed `fields`. */
@@ -67,7 +72,11 @@ export async function mergeStaged(ctx, kindName, kind) {
   const { changes, ...counts } = summary;
   const status = errors.length ? 'refused' : 'done';
   await ctx.db.deleteFrom('importBatches').where('runId', '=', id).execute();
-  await ctx.db.updateTable('importRuns').set({ status, ...counts }).where('id', '=', id).execute();
+  await ctx.db
+    .updateTable('importRuns')
+    .set({ status, ...counts })
+    .where('id', '=', id)
+    .execute();
   ctx.audit(`import.${kindName}`, { subjectId: id, data: { status, dryRun, ...counts } });
   return {
     ...counts,

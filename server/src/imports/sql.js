@@ -27,13 +27,13 @@ export function disagreements(key, fields) {
     return `('${name}', ${column}::text)`;
   });
   return sql.raw(`
-    select line, name as "column", 'importDisagrees' as code, first_line::text as other from (
-      select line, name, value,
+    select line, heading as "column", 'importDisagrees' as code, first_line::text as other from (
+      select line, heading, value,
         first_value(line) over same as first_line, first_value(value) over same as first_value
       from (select *, count(*) over (partition by ${key}) as copies from incoming) repeated,
-        lateral (values ${values.join(', ')}) as cells (name, value)
+        lateral (values ${values.join(', ')}) as cells (heading, value)
       where copies > 1 and value is not null
-      window same as (partition by ${key}, name order by line)
+      window same as (partition by ${key}, heading order by line)
     ) compared where value <> first_value`);
 }
 

@@ -36,7 +36,7 @@ async function stageRows(ctx, kind, file, staged) {
     values = [];
     await db.insertInto('importBatches').values({ runId: id, rows: batch }).execute();
   };
-  const options = { ...config, ...query, mapping: query.columns, sheetName: query.sheet };
+  const options = { ...config, ...query, mapping: query.columns ?? {}, sheetName: query.sheet };
   const noteHeader = ({ cells, names }) =>
     (staged.ignoredColumns = cells.filter((heading, index) => heading && !names[index]));
 

@@ -39,7 +39,11 @@ function optionOf(name, description) {
   });
 }
 
-function addCommand(office, route, { command, preset = {}, columns, progress, summary = route.summary }) {
+function addCommand(
+  office,
+  route,
+  { command, preset = {}, columns, progress, summary = route.summary },
+) {
   const [groupName, name] = command.split(' ');
   const group =
     office.commands.find(known => known.name() === groupName) ?? office.command(groupName);
@@ -62,7 +66,8 @@ function addCommand(office, route, { command, preset = {}, columns, progress, su
     const given = { ...leaf.opts(), ...preset };
     const pick = part =>
       Object.fromEntries(Object.entries(given).filter(([key]) => key in keys[part]));
-    const stopShowing = progress && showProgress(progress, (given.id ??= randomUUID()), office.opts());
+    const stopShowing =
+      progress && showProgress(progress, (given.id ??= randomUUID()), office.opts());
     const answer = await call(
       route,
       { args: leaf.args, query: pick('query'), body: pick('body') },

@@ -79,7 +79,11 @@ export async function compare(ctx) {
 }
 
 export const faults = () => [
-  fault('copayPct', 'importCopayDecimals', sql`from incoming i where copay_pct <> round(copay_pct, 2)`),
+  fault(
+    'copayPct',
+    'importCopayDecimals',
+    sql`from incoming i where copay_pct <> round(copay_pct, 2)`,
+  ),
   disagreements('policy_no, key, period_start', TERMS),
   fault(
     'currency',

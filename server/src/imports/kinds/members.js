@@ -30,7 +30,11 @@ export const cells = {
   policyNo: cell.code,
   startDate: cell.date,
   endDate: cell.date,
-  status: cell.choice({ active: ['نشط', 'ساري'], suspended: ['موقوف', 'معلق'], expired: ['منتهي'] }),
+  status: cell.choice({
+    active: ['نشط', 'ساري'],
+    suspended: ['موقوف', 'معلق'],
+    expired: ['منتهي'],
+  }),
   memberNo: cell.code,
   nationalId: cell.code,
   principalMemberNo: cell.code,
@@ -115,13 +119,18 @@ export function faults({ today }, refused) {
     left join people p on p.member_key = i.principal_key
     left join members m on m.member_key = i.principal_key
     where i.relation <> 'self'`;
-  const idTaken = join => fault('nationalId', 'importIdTaken', sql`from people i ${join}`, 'o.member_no');
+  const idTaken = join =>
+    fault('nationalId', 'importIdTaken', sql`from people i ${join}`, 'o.member_no');
   return [
     fault('memberNo', 'required', where(sql`member_key = ''`)),
     fault('endDate', 'importEndsBeforeStart', where(sql`end_date < start_date`)),
     fault('dateOfBirth', 'importNotBorn', where(sql`date_of_birth > ${today}`)),
     fault('status', 'importNotExpired', where(sql`status = 'expired' and end_date >= ${today}`)),
-    fault('principalMemberNo', 'importOwnPrincipal', where(sql`relation = 'self' and principal_key <> member_key`)),
+    fault(
+      'principalMemberNo',
+      'importOwnPrincipal',
+      where(sql`relation = 'self' and principal_key <> member_key`),
+    ),
     disagreements('member_key', [...PERSON, ['principalMemberNo', 'principal_key']]),
     disagreements('member_key, policy_no, start_date', [...COVER, 'status']),
     fault(
@@ -135,7 +144,11 @@ export function faults({ today }, refused) {
       'importOtherFamily',
       sql`${dependents} and i.old_relation <> 'self' and i.user_id <> coalesce(m.user_id, p.user_id)`,
     ),
-    fault('relation', 'importOtherFamily', sql`from people i where (relation = 'self') <> (old_relation = 'self')`),
+    fault(
+      'relation',
+      'importOtherFamily',
+      sql`from people i where (relation = 'self') <> (old_relation = 'self')`,
+    ),
     idTaken(sql`join (
       select distinct on (national_id_hash) * from people order by national_id_hash, line
     ) o on o.national_id_hash = i.national_id_hash and o.id <> i.id`),

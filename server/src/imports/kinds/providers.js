@@ -42,7 +42,10 @@ export async function stage({ db }, values) {
   return values.map(value => {
     const { city, cityAr, ...old } = byCode.get(value.code) ?? {};
     const stays = old.lat === value.lat && old.lng === value.lng && (value.city ?? city) === city;
-    return { ...providerRow({ ...old, ...(stays && { city, cityAr }), ...value }), line: value.line };
+    return {
+      ...providerRow({ ...old, ...(stays && { city, cityAr }), ...value }),
+      line: value.line,
+    };
   });
 }
 
