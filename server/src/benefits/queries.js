@@ -1,3 +1,5 @@
+import { checklistFor } from '@rafiq/rules/claims/filing';
+import { payout } from '@rafiq/rules/claims/payout';
 import { toMajor } from '@rafiq/rules/common/money';
 import { sql } from 'kysely';
 
@@ -31,3 +33,57 @@ export const presentBenefit = benefit => ({
   used: toMajor(benefit.used, benefit.currency),
   remaining: toMajor(benefit.remaining, benefit.currency),
 });
+
+/**
+ * A benefit with what its undecided claims would pay if approved in full. Those in another currency
+ * are counted in `pendingClaims` but add no amount, since their rate is not yet known.
+ */
+function withPending(benefit, undecided) {
+  const own = undecided.filter(({ benefitId }) => benefitId === benefit.id);
+  const pending = own
+    .filter(({ currency }) => currency === benefit.currency)
+    .reduce((sum, claim) => sum + payout(claim, benefit).payable, 0);
+  return {
+    ...presentBenefit(benefit),
+    pending: toMajor(Math.min(pending, benefit.remaining), benefit.currency),
+    pendingClaims: own.length,
+    documents: checklistFor(benefit),
+  };
+}
+
+/** A cover's benefits as members see them, in major units. */
+export async function remainingCover(db, cover) {
+  const [benefits, undecided] = await Promise.all([
+    benefitsOf(db, cover),
+    db
+      .selectFrom('claims')
+      .select(['benefitId', 'amount', 'currency'])
+      .where('memberId', '=', cover.memberId)
+      .where('coverId', '=', cover.id)
+      .where(sql`is_open and decision is null`)
+      .execute(),
+  ]);
+  return benefits.map(benefit => withPending(benefit, undecided));
+}
+
+/** Holds these benefits' use until the write ends, and gives it by benefit. Falsy ids are skipped. */
+export async function lockUsage(db, coverId, benefitIds) {
+  const ids = [...new Set(benefitIds.filter(Boolean))].sort();
+  const rows = await db
+    .insertInto('benefitUsage')
+    .values(ids.map(benefitId => ({ coverId, benefitId, used: 0 })))
+    .onConflict(found =>
+      found.columns(['coverId', 'benefitId']).doUpdateSet({ used: sql`benefit_usage.used` }),
+    )
+    .returning(['benefitId', 'used'])
+    .execute();
+  return Object.fromEntries(rows.map(({ benefitId, used }) => [benefitId, used]));
+}
+
+export const addUsage = (db, coverId, benefitId, amount) =>
+  db
+    .updateTable('benefitUsage')
+    .set({ used: sql`used + ${amount}` })
+    .where('coverId', '=', coverId)
+    .where('benefitId', '=', benefitId)
+    .execute();

@@ -1,0 +1,35 @@
+import sharp from 'sharp';
+
+const KEPT_PIXELS = 6e6;
+const JPEG_MAX_SIDE = 65_000;
+const THUMBNAIL_SIDE = 240;
+
+sharp.concurrency(1);
+sharp.cache(false);
+
+async function decodable(bytes, type) {
+  if (!type.startsWith('image/hei')) return bytes;
+  const { default: convert } = await import('heic-convert');
+  return convert({ buffer: bytes, format: 'JPEG' });
+}
+
+/**
+ * An image as an upright JPEG without metadata, and its thumbnail. It is shrunk by area, so that a
+ * long till receipt keeps its width.
+ */
+export default async function normalise({ bytes, type }) {
+  const source = sharp(await decodable(bytes, type), { autoOrient: true, failOn: 'error' });
+  const { width, height } = (await source.metadata()).autoOrient;
+  const scale = Math.min(1, Math.sqrt(KEPT_PIXELS / (width * height)));
+  const side = length => Math.min(JPEG_MAX_SIDE, Math.ceil(length * scale));
+  const image = await source
+    .resize(side(width), side(height), { fit: 'inside' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+  const thumbnail = await sharp(image)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { position: 'top' })
+    .jpeg({ quality: 70 })
+    .toBuffer();
+  return { image, thumbnail };
+}
