@@ -96,7 +96,7 @@ function count(ctx, claim, payment, { paid = 0, batched = 0 }, step) {
 /** Records a transfer made outside a batch. */
 export async function pay(ctx, claim, { paymentRef }) {
   if (claim.batchedAmount) throw conflict('paymentInBatch');
-  if (!outstandingOf(claim)) throw conflict('nothingToPay');
+  if (!outstandingOf(claim)) throw conflict('nothingOwed');
   const account = claim.type === 'cash' ? await accountOf(ctx, claim) : undefined;
   if (claim.type === 'cash' && account?.status !== 'verified') throw conflict('accountUnverified');
   const payment = await addPayment(ctx, claim, account, {

@@ -76,7 +76,7 @@ export default {
       en: 'Payment is held until the member’s bank account is verified.',
       ar: 'الدفع معلّق حتى يُوثَّق الحساب البنكي للعضو.',
     },
-    nothingToPay: { en: 'Nothing is waiting to be paid.', ar: 'لا توجد مبالغ بانتظار الدفع.' },
+    nothingOwed: { en: 'Nothing is waiting to be paid.', ar: 'لا توجد مبالغ بانتظار الدفع.' },
     paymentInBatch: {
       en: 'This claim is in a payment batch. Confirm or cancel the batch.',
       ar: 'هذه المطالبة ضمن دفعة تحويلات. أكّد الدفعة أو ألغِها.',

@@ -66,7 +66,7 @@ export async function createBatch(ctx, { id, size }) {
     .forShare()
     .execute();
   const accounts = new Map(verified.map(account => [account.userId, account]));
-  if (!accounts.size) throw conflict('nothingToPay');
+  if (!accounts.size) throw conflict('nothingOwed');
 
   const batch = await db
     .insertInto('paymentBatches')
