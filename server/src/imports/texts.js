@@ -52,8 +52,8 @@ const CELL = {
     ar: 'في هذه الخلية خطأ أو صيغة بلا نتيجة. اكتب القيمة مكانها.',
   },
   importDigitsLost: {
-    en: 'Excel shortened this number (like 1.23E+15) and its last digits are lost. Format the column as Text and enter it again.',
-    ar: 'اختصر Excel هذا الرقم (مثل 1.23E+15) فضاعت خاناته الأخيرة. اجعل تنسيق العمود نصًا وأدخله من جديد.',
+    en: 'Excel shortened this number (like 1.23E+15) and may have lost its last digits. Format the column as Text and enter it again.',
+    ar: 'اختصر Excel هذا الرقم (مثل 1.23E+15) وربما ضاعت خاناته الأخيرة. اجعل تنسيق العمود نصًا وأدخله من جديد.',
   },
   importDateOrder: {
     en: 'This date is ambiguous: its day and month can be read either way. Write it as YYYY-MM-DD, or set the option "dateOrder" to dmy or mdy.',

@@ -5,13 +5,17 @@ import { readDate } from './dates.js';
 const NOTHING = /^(|[-–—]+|n\/a|null|nan|none|\\n)$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 /** What Arabic turns into when it is saved in a Western code page, or its UTF-8 is read as one. */
-const GARBLED = /\ufffd|\?{3}|([ØÙ][^\s\w]){2}/;
+const GARBLED = /[\0\ufffd]|\?{3}|([ØÙ][^\s\w]){2}/;
+const SCIENTIFIC = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+/** A whole number that was given thousands separators or an empty fraction. */
+const FORMATTED = /^\d{1,3}((,\d{3})+(\.00?)?|(\.\d{3}){2,})$|^\d+[.,]0$/;
 
 /** What a cell holds, without the wrapping that keeps Excel from changing it. Undefined if blank. */
 export function contentOf(cell = '') {
   if (typeof cell === 'number') return cell;
   if (GARBLED.test(cell)) throw new Problem('importEncoding');
   const text = cell
+    .normalize()
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d+=@-])/, '$1');
@@ -21,12 +25,10 @@ export function contentOf(cell = '') {
 
 /** A number that is a name, such as an ID or a phone number, in which every digit counts. */
 function code(content) {
-  const text = foldDigits(content);
+  const text = foldDigits(content).normalize('NFKC');
   if (content >= 1e15 && typeof content === 'number') throw new Problem('importDigitsLost');
-  if (/^\d([.,]\d+e\+?|e\+)\d+$/i.test(text)) throw new Problem('importDigitsLost');
-  return /^\d{1,3}(,\d{3})+(\.0+)?$|^\d+[.,]0$/.test(text)
-    ? text.replace(/[.,]0$|\.0+$|,/g, '')
-    : text;
+  if (SCIENTIFIC.test(text)) throw new Problem('importDigitsLost');
+  return FORMATTED.test(text) ? text.replace(/[.,]00?$|[.,]/g, '') : text;
 }
 
 function decimal(content) {
@@ -46,6 +48,7 @@ function amount(content, { decimalMark }, record) {
   if (typeof content === 'number') return content;
   const currency = String(record.currency).trim().toUpperCase();
   const text = foldDigits(content).toUpperCase().replace(currency, '').trim();
+  if (SCIENTIFIC.test(text)) throw new Problem('importDigitsLost');
   const [, whole, mark, rest] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text) ?? [];
   if (!decimalMark || !mark) return text;
   return mark === (decimalMark === 'comma' ? ',' : '.') ? `${whole}.${rest}` : whole + rest;

@@ -28,6 +28,9 @@ function readRow(kind, header, cells, options) {
     }
   }
   const { value, problems } = check(kind.row, record, options);
+  for (const [name, { code }] of Object.entries(problems ?? {})) {
+    if (code === 'currencyUnknown' && name !== 'currency') delete problems[name];
+  }
   return problems || Object.keys(unread).length
     ? { raw, problems: { ...problems, ...unread } }
     : { value };
