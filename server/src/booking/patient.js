@@ -11,3 +11,24 @@ export const withPatient = (select, table) =>
       join => join.onTrue(),
     )
     .selectAll('patient');
+
+/** Looked up each time, since an import can move a dependent to another family. */
+async function userOf(db, memberId) {
+  const member = db.selectFrom('members').select('userId').where('id', '=', memberId);
+  return (await member.executeTakeFirst()).userId;
+}
+
+/** Sends a socket event to the phone that manages a record's member. */
+export const emitTo = async (ctx, { memberId }, event, payload) =>
+  ctx.emit(await userOf(ctx.db, memberId), event, payload);
+
+/** Notifies that phone about the record, with a link to `path` in the app. */
+export const notifyOf = async (ctx, { memberId, reference }, { topic = 'care', kind, path }) =>
+  ctx.notify({
+    userId: await userOf(ctx.db, memberId),
+    memberId,
+    topic,
+    kind,
+    params: { reference },
+    link: `rafiq://${path}?memberId=${memberId}`,
+  });

@@ -7,6 +7,7 @@ import { badField, conflict } from '../core/errors.js';
 import { nextReference } from '../core/reference.js';
 import { coversOf } from '../members/queries.js';
 import { providerSummary } from '../providers/queries.js';
+import { emitTo, notifyOf } from './patient.js';
 
 export const selectAppointments = db =>
   db
@@ -14,7 +15,7 @@ export const selectAppointments = db =>
     .selectAll('appointments')
     .select(providerSummary('appointments.providerId').as('provider'));
 
-export function presentAppointment({ userId: _userId, remindAt: _remindAt, ...appointment }) {
+export function presentAppointment({ remindAt: _remindAt, ...appointment }) {
   return {
     ...appointment,
     cancelUntil: cancelUntil(appointment),
@@ -28,15 +29,8 @@ export const appointmentById = async ({ db }, { id }) =>
 export const setSlotState = (db, id, state) =>
   db.updateTable('slots').set({ state }).where('id', '=', id).execute();
 
-const notify = (ctx, { userId, memberId, reference }, kind) =>
-  ctx.notify({
-    userId,
-    memberId,
-    topic: 'care',
-    kind: `appointment.${kind}`,
-    params: { reference },
-    link: `rafiq://appointments?memberId=${memberId}`,
-  });
+const notify = (ctx, appointment, kind) =>
+  notifyOf(ctx, appointment, { kind: `appointment.${kind}`, path: 'appointments' });
 
 /** The slot, locked, so that of those racing for it all but the first find it booked. */
 async function freeSlot({ db, now }, { slotId, mode, service }) {
@@ -81,7 +75,6 @@ export async function book(ctx) {
       ...body,
       id,
       reference: nextReference('B'),
-      userId: actor.id,
       providerId: slot.providerId,
       slotStart: slot.start,
       status: 'booked',
@@ -95,14 +88,14 @@ export async function book(ctx) {
 }
 
 async function close(ctx, appointment, status) {
-  const { id, userId, roomId } = appointment;
+  const { id, roomId } = appointment;
   await ctx.db
     .updateTable('appointments')
     .set({ status, remindAt: null })
     .where('id', '=', id)
     .execute();
   await closeRoom(ctx, roomId);
-  ctx.emit(userId, 'appointment.updated', { id, status });
+  await emitTo(ctx, appointment, 'appointment.updated', { id, status });
 }
 
 /** A member's cancellation frees the slot for someone else. */
@@ -123,7 +116,7 @@ export async function closeByStaff(ctx, appointment, status) {
   await close(ctx, appointment, status);
   if (status !== 'cancelled') return;
   await setSlotState(ctx.db, appointment.slotId, 'withdrawn');
-  notify(ctx, appointment, 'cancelled');
+  await notify(ctx, appointment, 'cancelled');
 }
 
 export function join(ctx) {
@@ -141,6 +134,6 @@ export const reminderSweep = {
       .set({ remindAt: null })
       .where('id', '=', appointment.id)
       .execute();
-    if (appointment.slotStart > ctx.now) notify(ctx, appointment, 'soon');
+    if (appointment.slotStart > ctx.now) await notify(ctx, appointment, 'soon');
   },
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toMajor } from '@rafiq/rules/common/money';
 import { awaitsPayment } from '@rafiq/rules/medications/orders';
+import { emitTo } from '../booking/patient.js';
 import { sameSecret } from '../core/crypto.js';
 import { conflict, notFound, Refusal } from '../core/errors.js';
 import { moveOrder } from '../orders/service.js';
@@ -37,13 +38,13 @@ export async function receivePayment(ctx, callback) {
     .returning('id')
     .executeTakeFirst();
   if (!isNew) return;
-  ctx.audit(`payment.${status}`, {
+  ctx.audit(`copay.${status}`, {
     subjectId: orderId,
     memberId: order.memberId,
     data: { amount, currency },
   });
   if (settles) await moveOrder(ctx, order, { status: 'paid' });
-  else ctx.emit(order.userId, 'order.updated', { id: orderId, status: order.status });
+  else await emitTo(ctx, order, 'order.updated', { id: orderId, status: order.status });
 }
 
 export async function recordRefund(ctx, payment, refundRef) {

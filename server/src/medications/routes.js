@@ -66,7 +66,7 @@ export default [
     access: ofMember(),
     body: medicationSchema,
     creates,
-    handler: ctx => addMedication(ctx, { ...ctx.body, userId: ctx.actor.id, origin: 'self' }),
+    handler: ctx => addMedication(ctx, { ...ctx.body, origin: 'self' }),
   },
   {
     method: 'PATCH',
@@ -118,8 +118,8 @@ export default [
       .keys({ id: field.id(), memberId: namedMember }),
     creates,
     async handler(ctx) {
-      const { id: memberId, userId } = await memberNamed(ctx.db, ctx.body.memberId);
-      return addMedication(ctx, { ...ctx.body, memberId, userId, origin: 'prescribed' });
+      const { id: memberId } = await memberNamed(ctx.db, ctx.body.memberId);
+      return addMedication(ctx, { ...ctx.body, memberId, origin: 'prescribed' });
     },
   },
   {

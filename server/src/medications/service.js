@@ -1,6 +1,7 @@
 import { addDays } from '@rafiq/rules/common/calendar';
 import { toMajor } from '@rafiq/rules/common/money';
 import { sql } from 'kysely';
+import { emitTo } from '../booking/patient.js';
 import { anyOf } from '../core/db/sql.js';
 import { badField, conflict } from '../core/errors.js';
 
@@ -16,9 +17,10 @@ const select = ({ db, today }) =>
       )`.as('taken'),
     );
 
-function present({ userId: _userId, ...medication }) {
-  return { ...medication, unitCopay: toMajor(medication.unitCopay, medication.currency) };
-}
+const present = medication => ({
+  ...medication,
+  unitCopay: toMajor(medication.unitCopay, medication.currency),
+});
 
 export const medicationById = async (ctx, { id }) =>
   present(await select(ctx).where('id', '=', id).executeTakeFirst());
@@ -34,9 +36,12 @@ export async function medicationsOf(ctx, memberIds) {
   return rows.map(present);
 }
 
-async function announce(ctx, { id, userId }) {
+async function announce(ctx, { id }) {
   const medication = await medicationById(ctx, { id });
-  ctx.emit(userId, 'medication.updated', { id, status: medication.active ? 'active' : 'stopped' });
+  await emitTo(ctx, medication, 'medication.updated', {
+    id,
+    status: medication.active ? 'active' : 'stopped',
+  });
   return medication;
 }
 

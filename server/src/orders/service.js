@@ -2,6 +2,7 @@ import { toMajor } from '@rafiq/rules/common/money';
 import { coverOn } from '@rafiq/rules/members/cover';
 import { awaitsPayment, memberMayCancel, staffMoves } from '@rafiq/rules/medications/orders';
 import { sql } from 'kysely';
+import { emitTo, notifyOf } from '../booking/patient.js';
 import { takesPayments } from '../checkout/gateway.js';
 import { badField, conflict } from '../core/errors.js';
 import { nextReference } from '../core/reference.js';
@@ -28,9 +29,7 @@ export const selectOrders = db =>
       )`.as('refund'),
     );
 
-export function presentOrder({ userId: _userId, ...order }) {
-  return { ...order, copay: toMajor(order.copay, order.currency) };
-}
+export const presentOrder = order => ({ ...order, copay: toMajor(order.copay, order.currency) });
 
 export const orderById = async ({ db }, { id }) =>
   presentOrder(await selectOrders(db).where('medOrders.id', '=', id).executeTakeFirst());
@@ -47,18 +46,12 @@ async function pharmacyNamed(db, pharmacyId) {
   return provider.id;
 }
 
-function announce(ctx, { id, userId, memberId, reference }, status) {
+async function announce(ctx, order, status) {
+  const { id } = order;
   ctx.timeline(id, status);
-  ctx.emit(userId, 'order.updated', { id, status });
-  if (ctx.actor.kind !== 'staff') return;
-  ctx.notify({
-    userId,
-    memberId,
-    topic: 'care',
-    kind: `order.${status}`,
-    params: { reference },
-    link: `rafiq://orders/${id}?memberId=${memberId}`,
-  });
+  await emitTo(ctx, order, 'order.updated', { id, status });
+  if (ctx.actor.kind === 'staff')
+    await notifyOf(ctx, order, { kind: `order.${status}`, path: `orders/${id}` });
 }
 
 /** The access check has locked the medication, so orders for it take its refills one at a time. */
@@ -78,7 +71,6 @@ export async function placeOrder(ctx) {
     reference: nextReference('O'),
     medicationId: medication.id,
     memberId: medication.memberId,
-    userId: ctx.actor.id,
     pharmacyId: body.pharmacyId && (await pharmacyNamed(db, body.pharmacyId)),
     copay,
     currency: medication.currency,
@@ -88,7 +80,7 @@ export async function placeOrder(ctx) {
   };
   await db.insertInto('medOrders').values(order).execute();
   await changeMedication(ctx, medication, { refillsLeft: medication.refillsLeft - 1 });
-  announce(ctx, order, 'placed');
+  await announce(ctx, order, 'placed');
   return orderById(ctx, order);
 }
 
@@ -96,13 +88,9 @@ export async function placeOrder(ctx) {
 export async function moveOrder(ctx, order, change) {
   const { db } = ctx;
   await db.updateTable('medOrders').set(change).where('id', '=', order.id).execute();
-  announce(ctx, order, change.status);
+  await announce(ctx, order, change.status);
   if (change.status !== 'cancelled') return;
-  await changeMedication(
-    ctx,
-    { id: order.medicationId, userId: order.userId },
-    { refillsLeft: sql`refills_left + 1` },
-  );
+  await changeMedication(ctx, { id: order.medicationId }, { refillsLeft: sql`refills_left + 1` });
   await db
     .updateTable('copayPayments')
     .set({ status: 'refund_due' })

@@ -1,6 +1,7 @@
 import { isLive, QUEUE_MINUTES } from '@rafiq/rules/booking/urgent';
 import { MINUTE } from '@rafiq/rules/common/calendar';
 import { sql } from 'kysely';
+import { emitTo, notifyOf } from '../booking/patient.js';
 import { closeRoom, openRoom, ROOM_LIFE } from '../calls/rooms.js';
 import { lock } from '../core/db/sql.js';
 import { conflict } from '../core/errors.js';
@@ -38,8 +39,8 @@ export const sessionById = ({ db }, { id }) =>
 /** Changes to the queue take turns, so that the positions announced are true. */
 const lockQueue = db => lock(db, 'urgent queue');
 
-const announce = (ctx, { userId, id, memberId, status, roomId }, queuePos) =>
-  ctx.emit(userId, 'queue.update', { id, memberId, queuePos, status, roomId });
+const announce = (ctx, { id, memberId, status, roomId }, queuePos) =>
+  emitTo(ctx, { memberId }, 'queue.update', { id, memberId, queuePos, status, roomId });
 
 const waiting = db =>
   db.selectFrom('urgentSessions').selectAll().where('status', '=', 'queued').orderBy('seq');
@@ -47,25 +48,19 @@ const waiting = db =>
 async function move(ctx, session, change) {
   await lockQueue(ctx.db);
   await ctx.db.updateTable('urgentSessions').set(change).where('id', '=', session.id).execute();
-  announce(ctx, { ...session, ...change }, 0);
+  await announce(ctx, { ...session, ...change }, 0);
   if (session.status !== 'queued') return;
   for (const [index, behind] of (await waiting(ctx.db).execute()).entries()) {
-    if (behind.seq > session.seq) announce(ctx, behind, index + 1);
+    if (behind.seq > session.seq) await announce(ctx, behind, index + 1);
   }
 }
 
-const notify = (ctx, { userId, memberId }, kind) =>
-  ctx.notify({
-    userId,
-    memberId,
-    topic: 'care',
-    kind: `urgent.${kind}`,
-    link: `rafiq://urgent?memberId=${memberId}`,
-  });
+const notify = (ctx, session, kind) =>
+  notifyOf(ctx, session, { topic: 'alerts', kind: `urgent.${kind}`, path: 'urgent' });
 
 /** A member who is already waiting or talking keeps that session, and their place. */
 export async function enqueue(ctx) {
-  const { db, now, body, id, actor } = ctx;
+  const { db, now, body, id } = ctx;
   await lockQueue(db);
   const live = await selectSessions(db)
     .where('memberId', '=', body.memberId)
@@ -78,14 +73,13 @@ export async function enqueue(ctx) {
       ...body,
       id,
       reference: nextReference('U'),
-      userId: actor.id,
       status: 'queued',
       createdAt: now,
       expiresAt: new Date(now.getTime() + QUEUE_MINUTES * MINUTE),
     })
     .execute();
   const session = await sessionById(ctx, { id });
-  announce(ctx, { ...session, userId: actor.id }, session.queuePos);
+  await announce(ctx, session, session.queuePos);
   return session;
 }
 
@@ -98,7 +92,7 @@ export async function takeNext(ctx) {
     roomId: await openRoom(ctx.db, ctx.now),
     expiresAt: new Date(ctx.now.getTime() + ROOM_LIFE),
   });
-  notify(ctx, session, 'connected');
+  await notify(ctx, session, 'connected');
   return session;
 }
 
@@ -113,7 +107,7 @@ export const expirySweep = {
   due: ({ db, now }) => db.selectFrom('urgentSessions').selectAll().where('expiresAt', '<=', now),
   async run(ctx, session) {
     if (session.status === 'connected') return endSession(ctx, session);
-    notify(ctx, session, 'failed');
+    await notify(ctx, session, 'failed');
     return move(ctx, session, { status: 'failed', expiresAt: null });
   },
 };
