@@ -26,7 +26,7 @@ export function coverOfService({ type, serviceDate }, covers, today) {
 
 /** Words in a benefit's category or name, and what they add to its checklist. First match wins. */
 const EXTRA_DOCUMENTS = [
-  [/dent|orthodont|اسنان/, ['dental_report']],
+  [/\bdent|orthodont|اسنان/, ['dental_report']],
   [/optic|glasses|lenses|نظار|عدسات|بصريات/, ['eye_test']],
   [/pharma|medicine|medication|drug|صيدل|ادويه/, ['prescription']],
   [/inpatient|in-patient|surgery|تنويم|عمليات/, ['discharge_summary', 'medical_report']],
