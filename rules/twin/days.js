@@ -18,17 +18,29 @@ import { LIMITS } from '../vitals/thresholds.js';
 /** Makes hundredths of both mmol/L and mg/dL whole. */
 export const SCALE = 1800;
 
-// Looking up an offset costs more than all else that a reading needs, and it rarely changes.
-let memo = {};
+// Looking up an offset costs more than all else that a reading needs, and it rarely changes. So
+// each zone remembers its offset by UTC day, with null for a day on which its clocks change.
+const offsets = new Map();
+
+function offsetAt(at, timeZone) {
+  if (!offsets.has(timeZone)) offsets.set(timeZone, new Map());
+  const byDay = offsets.get(timeZone);
+  const day = Math.floor(at / DAY);
+  if (!byDay.has(day)) {
+    const [first, last] = [day, day + 1].map(each => tzOffset(timeZone, new Date(each * DAY)));
+    byDay.set(day, first === last ? first : null);
+  }
+  return (byDay.get(day) ?? tzOffset(timeZone, new Date(at))) * MINUTE;
+}
 
 /** An instant as milliseconds on the zone's wall clock. */
-export function wallTime(at, timeZone) {
-  const start = Math.floor(at / DAY) * DAY;
-  if (memo.start !== start || memo.timeZone !== timeZone) {
-    const [offset, next] = [start, start + DAY].map(ms => tzOffset(timeZone, new Date(ms)));
-    memo = { start, timeZone, offset: offset === next ? offset : undefined };
-  }
-  return at + (memo.offset ?? tzOffset(timeZone, new Date(at))) * MINUTE;
+export const wallTime = (at, timeZone) => at + offsetAt(at, timeZone);
+
+/** The first instant at which the zone's wall clock has reached a time. */
+export function fromWallTime(wall, timeZone) {
+  const [before, after] = [wall - DAY, wall + DAY].map(near => wall - offsetAt(near, timeZone));
+  const [early, late] = before < after ? [before, after] : [after, before];
+  return wallTime(early, timeZone) >= wall ? early : late;
 }
 
 /** The day, counted from 1970, on which an instant falls in a zone. */

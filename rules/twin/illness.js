@@ -66,16 +66,16 @@ export function illnessFrom(strain, { memory, pulseLimit, stepsLimit }) {
     steps = Math.max(0, kept * steps + each.stepsDrop - STEPS.slack);
     const over = pulse > pulseLimit || steps > stepsLimit;
     if (over && each.day - lastLoud > QUIET_DAYS) {
-      alert = { start: each.day, value: each.pulse, fewerSteps: true };
+      alert = { firstDay: each.day, value: each.pulse, fewerSteps: true };
     }
-    if (each.day - alert?.start >= ALERT_DAYS) alert = null;
+    if (each.day - alert?.firstDay >= ALERT_DAYS) alert = null;
     if (over || alert) lastLoud = each.day;
     if (alert) {
       alert.value = Math.max(alert.value, each.pulse);
       alert.fewerSteps &&= pulse <= pulseLimit;
     }
   }
-  return alert && { value: alert.value, fewerSteps: alert.fewerSteps };
+  return alert;
 }
 
 /** The early-illness signal's facts, or null. `fewerSteps` says that activity alone raised it. */

@@ -56,6 +56,12 @@ export function signalsOf(twin, context) {
   });
 }
 
+function continues(alert, { kind, facts }, now) {
+  const { quiet, repeats = Infinity } = SIGNALS[kind];
+  if (facts.firstDay !== undefined && facts.firstDay === alert.facts.firstDay) return true;
+  return now - alert.lastAt <= quiet && now - alert.raisedAt < repeats;
+}
+
 /**
  * Turns the present signals into alerts: raises new ones, refreshes those that go on and ends those
  * that have passed.
@@ -65,12 +71,12 @@ export function signalsOf(twin, context) {
 export function reviewSignals({ signals, alerts, now }) {
   const raised = [];
   const updated = [];
-  for (const [kind, { quiet, repeats = Infinity }] of Object.entries(SIGNALS)) {
+  for (const kind of Object.keys(SIGNALS)) {
     const signal = signals.find(each => each.kind === kind);
     const [last] = alerts
       .filter(each => each.kind === kind)
       .sort((a, b) => b.raisedAt - a.raisedAt);
-    if (signal && last && now - last.lastAt <= quiet && now - last.raisedAt < repeats) {
+    if (signal && last && continues(last, signal, now)) {
       const facts = { ...last.facts, ...signal.facts };
       updated.push({ ...last, facts, lastAt: Math.max(now, last.lastAt), endedAt: null });
       continue;

@@ -93,23 +93,24 @@ export function addReadings(twin, readings, { now, timeZone }) {
 }
 
 /**
- * The twin after a reading was deleted or corrected.
+ * The twin after readings of one vital were deleted.
  *
  * @param {Twin} twin
- * @param {{ kind: string, at: number }} changed
+ * @param {{ kind: string, at: number }[]} deleted
  * @param {import('../vitals/reading.js').Reading[]} readings All that vital's readings that now
- *   stand on that calendar day. Those of other days are ignored.
+ *   stand on those calendar days. Those of other days are ignored.
  * @param {Clock} clock
  * @returns {Twin}
  */
-export function replaceDay(twin, { kind, at }, readings, clock) {
-  const day = dayNumber(at, clock.timeZone);
-  const onDay = time => dayNumber(time, clock.timeZone) === day;
+export function replaceDays(twin, deleted, readings, clock) {
+  const [{ kind }] = deleted;
+  const days = new Set(deleted.map(({ at }) => dayNumber(at, clock.timeZone)));
+  const onDays = time => days.has(dayNumber(time, clock.timeZone));
   const cleared = {
-    days: { ...twin.days, [kind]: twin.days[kind].filter(summary => summary.day !== day) },
-    trace: kind === 'glucose' ? twin.trace.filter(([time]) => !onDay(time)) : twin.trace,
+    days: { ...twin.days, [kind]: twin.days[kind].filter(summary => !days.has(summary.day)) },
+    trace: kind === 'glucose' ? twin.trace.filter(([time]) => !onDays(time)) : twin.trace,
   };
-  const standing = readings.filter(reading => reading.kind === kind && onDay(reading.at));
+  const standing = readings.filter(reading => reading.kind === kind && onDays(reading.at));
   return addReadings(cleared, standing, clock);
 }
 

@@ -1,12 +1,13 @@
 import { ALERT_KINDS } from '../vitals/alerts.js';
-import { reviewReadings, withdrawReading } from '../vitals/episodes.js';
+import { reviewReadings } from '../vitals/episodes.js';
 import { VITAL_KINDS } from '../vitals/kinds.js';
 import { ADULT_AGE } from '../vitals/thresholds.js';
+import { withdrawReadings } from '../vitals/withdraw.js';
 import { between, dayNumber } from './days.js';
 import { glucoseForecast } from './forecast.js';
 import { glucoseMetrics } from './glucose.js';
 import { reviewSignals, signalsOf } from './signals.js';
-import { addReadings, knownReadings, replaceDay } from './state.js';
+import { addReadings, knownReadings, replaceDays } from './state.js';
 import { homePressure } from './trends.js';
 import { LEARNING_DAYS, learnedDays, usualRanges } from './usual.js';
 
@@ -50,22 +51,22 @@ export function takeBatch({ twin, readings, alerts }, context) {
 }
 
 /**
- * Takes a deleted reading out of the twin and withdraws the alerts that rested on it. A correction
- * is this followed by `takeBatch` with the new value.
+ * Takes deleted readings of one vital out of the twin, and withdraws the alerts that rested on them.
+ * A correction is this followed by `takeBatch` with the new values.
  *
  * @param {object} input
  * @param {Twin} input.twin
- * @param {Reading} input.reading
- * @param {Reading[]} input.remaining That vital's other readings: all those of the reading's
- *   calendar day and of `spanToRecheck(reading, alerts)`. More do no harm.
- * @param {Alert[]} input.alerts Those within `ALERT_MEMORY` or reaching the reading's time.
+ * @param {Reading[]} input.readings
+ * @param {Reading[]} input.remaining That vital's other readings: all those of the deleted ones'
+ *   calendar days and of `spanToRecheck(readings, alerts)`. More do no harm.
+ * @param {Alert[]} input.alerts Those within `ALERT_MEMORY` or reaching the readings' times.
  * @param {Context} context
  * @returns {{ twin: Twin, raised: Alert[], updated: Alert[], withdrawn: Alert[] }}
  */
-export function dropReading({ twin, reading, remaining, alerts }, context) {
+export function dropReadings({ twin, readings, remaining, alerts }, context) {
   const { now, age } = context;
-  const next = replaceDay(twin, reading, remaining, context);
-  const fixed = withdrawReading({ reading, alerts, remaining, now, age });
+  const next = replaceDays(twin, readings, remaining, context);
+  const fixed = withdrawReadings({ readings, alerts, remaining, now, age });
   const kindsOf = state => signalsOf(state, context).map(signal => signal.kind);
   const standing = kindsOf(next);
   const gone = kindsOf(twin).filter(kind => !standing.includes(kind));

@@ -87,3 +87,11 @@ export function matchingAlert({ kind, severity, startedAt }, alerts) {
     (a, b) => b.startedAt - a.startedAt || rank(a.severity) - rank(b.severity),
   )[0];
 }
+
+/** A member's alerts after a rule's changes. */
+export const applied = (alerts, { raised, updated, withdrawn = [] }) => [
+  ...alerts
+    .filter(({ key }) => !withdrawn.some(alert => alert.key === key))
+    .map(alert => updated.find(({ key }) => key === alert.key) ?? alert),
+  ...raised,
+];

@@ -11,11 +11,11 @@ const SENSOR_PAUSE = 15 * MINUTE;
 // A sync comes in pages. Late readings that arrive within this time count as one sync.
 const ONE_SYNC = HOUR;
 
-const seenBy = (rule, reading) =>
+export const seenBy = (rule, reading) =>
   reading.kind === rule.vital && (rule.vital !== 'hr' || reading.resting);
 
 /** A rule's verdict on each reading, in order of time. */
-function verdicts(rule, readings, age) {
+export function verdicts(rule, readings, age) {
   const line = readings.filter(reading => seenBy(rule, reading)).sort((a, b) => a.at - b.at);
   return line.map((reading, index) => {
     const before = line.slice(Math.max(0, index - 2), index);
@@ -23,10 +23,10 @@ function verdicts(rule, readings, age) {
   });
 }
 
-const isHit = ({ severity }) => severity !== undefined && severity !== IN_RANGE;
+export const isHit = ({ severity }) => severity !== undefined && severity !== IN_RANGE;
 
 /** An alert's facts after one more reading. */
-function withReading(facts, rule, { reading, before }, age) {
+export function withReading(facts, rule, { reading, before }, age) {
   const { value, value2, at, enteredUnit, source } = reading;
   const sustained = rule.sustained?.(reading, before);
   const next = { ...facts, count: facts.count + 1 };
@@ -183,64 +183,4 @@ export function reviewReadings({ readings, known = [], alerts = [], now, age, us
     }
   }
   return result;
-}
-
-const restsOn = (alert, { at }) => alert.facts.since <= at && at <= alert.lastAt;
-
-/**
- * Corrects the threshold alerts after a reading was deleted. An alert that no remaining reading
- * justifies is withdrawn, and milder readings that it had taken in get an alert of their own.
- *
- * @param {object} input
- * @param {Reading} input.reading The deleted one.
- * @param {Alert[]} input.alerts The member's alerts; at least those that reach the reading's time.
- * @param {Reading[]} input.remaining That vital's other readings; at least those in `spanToRecheck`.
- * @returns {{ raised: Alert[], updated: Alert[], withdrawn: Alert[] }}
- */
-export function withdrawReading({ reading, alerts, remaining, now, age }) {
-  const updated = new Map();
-  const withdrawn = [];
-  const orphans = new Set();
-  for (const rule of THRESHOLD_RULES.filter(each => seenBy(each, reading))) {
-    const hits = verdicts(rule, remaining, age).filter(isHit);
-    for (const alert of alerts.filter(({ kind }) => kind === rule.kind)) {
-      if (!restsOn(alert, reading)) {
-        if (alert.endedAt === reading.at) updated.set(alert.key, { ...alert, endedAt: null });
-        continue;
-      }
-      const { usual, late } = alert.facts;
-      const own = hits.filter(
-        ({ reading: { at }, severity }) =>
-          at >= alert.startedAt && at <= alert.lastAt && (!late || severity === alert.severity),
-      );
-      if (own.some(({ severity }) => severity === alert.severity)) {
-        const seed = { count: 0, usual, ...(late && { late }) };
-        const facts = own.reduce((sum, hit) => withReading(sum, rule, hit, age), seed);
-        updated.set(alert.key, { ...alert, facts, lastAt: own[own.length - 1].reading.at });
-      } else {
-        withdrawn.push(alert);
-        own.forEach(hit => orphans.add(hit.reading));
-      }
-    }
-  }
-  const again = reviewReadings({
-    readings: [...orphans],
-    known: remaining.filter(other => !orphans.has(other)),
-    alerts: alerts.filter(one => !withdrawn.includes(one)).map(one => updated.get(one.key) ?? one),
-    now,
-    age,
-    usual: { [reading.kind]: withdrawn[0]?.facts.usual },
-  });
-  for (const alert of again.updated) updated.set(alert.key, alert);
-  return { raised: again.raised, updated: [...updated.values()], withdrawn };
-}
-
-/** The times, both included, between which `withdrawReading` needs the remaining readings. */
-export function spanToRecheck(reading, alerts) {
-  const kinds = THRESHOLD_RULES.filter(rule => seenBy(rule, reading)).map(rule => rule.kind);
-  const touched = alerts.filter(alert => kinds.includes(alert.kind) && restsOn(alert, reading));
-  return {
-    from: Math.min(reading.at, ...touched.map(alert => alert.facts.since)),
-    to: Math.max(reading.at, ...touched.map(alert => alert.endedAt ?? alert.lastAt)),
-  };
 }

@@ -7,29 +7,25 @@ export const GOAL_DIRECTIONS = ['up', 'down'];
  * @property {string} startDate The calendar date on which it was set.
  * @property {string} endDate Its last day.
  * @property {number|null} [startValue] The latest value when it was set.
- * @property {'active'|'met'|'missed'} [status]
+ * @property {Date|string|null} metAt When a reading of its period was found to reach it.
  */
 
 // A target and a reading may have come in different units.
 const TOLERANCE = 1e-9;
 
-const reaches = ({ target, direction }, value) =>
-  (direction === 'up' ? value - target : target - value) >= -TOLERANCE;
+/** The lowest and highest value that meet a goal. */
+export const reachingValues = ({ target, direction }) =>
+  direction === 'up' ? [target - TOLERANCE, Infinity] : [-Infinity, target + TOLERANCE];
 
-/**
- * A goal's status after new readings of its metric, or with none when only the date has moved. A
- * met goal stays met, and a reading taken in time counts even if it syncs after the end. After a
- * deletion, pass the goal as `active` with the best remaining reading of its period.
- *
- * @param {Goal} goal
- * @param {{ value: number, date: string }[]} readings With the calendar date of each.
- * @param {string} today
- */
-export function goalStatus(goal, readings, today) {
-  const counts = ({ value, date }) =>
-    date >= goal.startDate && date <= goal.endDate && reaches(goal, value);
-  if (goal.status === 'met' || readings.some(counts)) return 'met';
-  return today > goal.endDate ? 'missed' : 'active';
+export function reaches(goal, value) {
+  const [low, high] = reachingValues(goal);
+  return value >= low && value <= high;
+}
+
+/** @returns {'active'|'met'|'missed'} */
+export function goalStatus({ metAt, endDate }, today) {
+  if (metAt) return 'met';
+  return today > endDate ? 'missed' : 'active';
 }
 
 /**
@@ -40,7 +36,7 @@ export function goalStatus(goal, readings, today) {
  * @param {number|null} latest
  */
 export function goalProgress(goal, latest) {
-  if (goal.status === 'met') return 1;
+  if (goal.metAt) return 1;
   if (latest == null) return null;
   if (reaches(goal, latest)) return 1;
   const daily = goal.metric === 'steps' && goal.direction === 'up';

@@ -1,6 +1,7 @@
 import { DAY, MINUTE, isCalendarDate } from '../common/calendar.js';
 import { foldDigits } from '../common/input.js';
 import { Problem } from '../common/problem.js';
+import { ID_PATTERN } from '../common/schema.js';
 import { VITALS, VITAL_KINDS, shownIn, toBase } from './kinds.js';
 
 /**
@@ -12,6 +13,8 @@ import { VITALS, VITAL_KINDS, shownIn, toBase } from './kinds.js';
  * @property {number} at Milliseconds since 1970.
  * @property {'manual'|'device'} source
  * @property {boolean} resting Only ever true for heart rate.
+ * @property {string} [id] Made by the phone.
+ * @property {string} [externalId] Its record in a health store, which may hold many pulse samples.
  */
 
 export const MAX_BATCH = 5000;
@@ -20,7 +23,10 @@ const CLOCK_SKEW = 15 * MINUTE;
 const EARLIEST = Date.UTC(2000, 0, 1);
 const HOME_METER_LIMIT = 33.4;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+const UUID = new RegExp(ID_PATTERN, 'i');
+export const EXTERNAL_ID = /^[ -~]{1,200}$/;
 
+const matches = (input, pattern) => typeof input === 'string' && pattern.test(input);
 const refuse = (field, code, params) => ({ field, problem: new Problem(code, params) });
 const notAChoice = (field, choices) => refuse(field, 'notAChoice', { choices: choices.join(', ') });
 const isBlank = input => input == null || input === '';
@@ -75,7 +81,7 @@ function diastolicProblem(input, diastolic, systolic) {
  * A `glucoseUnit` problem names the likely unit in `params.meant`. `doubt` is the same question
  * about a reading that is taken, but lies past what home meters show: a form should ask it first.
  *
- * @param {{ kind, value, value2?, unit, takenAt, source, resting? }} input
+ * @param {{ kind, value, value2?, unit, takenAt, source, resting?, id?, externalId? }} input
  * @param {number} now Milliseconds.
  * @returns {{ reading: Reading, doubt?: Problem } | { field: string, problem: Problem }}
  */
@@ -86,6 +92,10 @@ export function checkReading(input, now) {
   if (!VITALS[kind].units.includes(unit)) return notAChoice('unit', VITALS[kind].units);
   if (source !== 'manual' && source !== 'device') return notAChoice('source', ['manual', 'device']);
   if (resting != null && typeof resting !== 'boolean') return refuse('resting', 'invalid');
+  const { id, externalId } = input;
+  if (id != null && !matches(id, UUID)) return refuse('id', 'invalid');
+  if (externalId != null && !matches(externalId, EXTERNAL_ID))
+    return refuse('externalId', 'invalid');
 
   const number = readNumber(input.value);
   if (isBlank(input.value)) return refuse('value', 'required');
@@ -112,6 +122,8 @@ export function checkReading(input, now) {
     at,
     source,
     resting: kind === 'hr' && (resting ?? source === 'manual'),
+    id: id?.toLowerCase(),
+    externalId,
   };
   return unit === 'mmol/L' && source === 'manual' && number > HOME_METER_LIMIT
     ? { reading, doubt: new Problem('glucoseUnit', { unit, meant: 'mg/dL' }) }

@@ -36,8 +36,12 @@ function conditionFactors(conditions) {
 
 function alertFactors(alerts, now) {
   const counted = alerts.filter(
-    ({ lastAt, cause, facts }) =>
-      now - lastAt <= RISK_MEMORY && cause !== 'wrong_reading' && !facts.usualForAge,
+    ({ kind, lastAt, cause, facts }) =>
+      now - lastAt <= RISK_MEMORY &&
+      // A forecast is no event: a low that does come has its own alert.
+      kind !== 'glucose_low_soon' &&
+      cause !== 'wrong_reading' &&
+      !facts.usualForAge,
   );
   return [...new Set(counted.map(alert => alert.kind))].map(kind => {
     const ofKind = counted

@@ -2,7 +2,7 @@ import { alert, alerts } from './alert-texts.js';
 
 const impossible = (en, ar) => ({
   en: `${en} must be from {{min}} to {{max}} {{unit}}. Check the number.`,
-  ar: `يجب أن تكون قيمة ${ar} من {{min}} إلى {{max}} {{unit}}. تحقق من الرقم.`,
+  ar: `يجب أن تكون قيمة ${ar} من {{min}} إلى {{max}} $t(twin.units.{{unit}}). تحقق من الرقم.`,
 });
 
 export default {
@@ -33,6 +33,16 @@ export default {
       en: 'This time is in the future. Check it, and the device’s clock.',
       ar: 'هذا الوقت في المستقبل. تحقق منه ومن ساعة الجهاز.',
     },
+    diagnosedInFuture: {
+      en: 'The date of diagnosis cannot be in the future.',
+      ar: 'لا يمكن أن يكون تاريخ التشخيص في المستقبل.',
+    },
+    icdCodeInvalid: {
+      en: 'Give an ICD-10 code, like E11.9, or leave this empty.',
+      ar: 'أدخل رمز ICD-10، مثل E11.9، أو اترك الحقل فارغًا.',
+    },
+    goalEndPast: { en: 'Choose today or a later date.', ar: 'اختر اليوم أو تاريخًا لاحقًا.' },
+    goalEndFar: { en: 'Choose a date within two years.', ar: 'اختر تاريخًا خلال سنتين.' },
     readingTooOld: {
       en: 'This time is before the year 2000. Check it, and the device’s clock.',
       ar: 'هذا الوقت قبل عام 2000. تحقق منه ومن ساعة الجهاز.',

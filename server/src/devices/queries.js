@@ -1,0 +1,7 @@
+export const devicesOf = (db, memberId) =>
+  db
+    .selectFrom('deviceLinks')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .orderBy('source')
+    .execute();

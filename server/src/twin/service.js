@@ -1,0 +1,122 @@
+import { dateIn } from '@rafiq/rules/common/calendar';
+import { dayNumber } from '@rafiq/rules/twin/days';
+import { replaceDays } from '@rafiq/rules/twin/state';
+import { dropReadings, takeBatch } from '@rafiq/rules/twin/twin';
+import { applied } from '@rafiq/rules/vitals/alerts';
+import { VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
+import { restsOn, spanToRecheck } from '@rafiq/rules/vitals/withdraw';
+import { alertsSince, presentAlert } from '../alerts/queries.js';
+import { storeAlerts } from '../alerts/service.js';
+import { settleGoals } from '../goals/service.js';
+import {
+  eraseReadings,
+  hideReading,
+  insertReadings,
+  lockHealth,
+  readingsBetween,
+} from '../vitals/readings.js';
+import { addToRollups, clearRollups } from '../vitals/rollups.js';
+import { spanOfDays } from '../vitals/series.js';
+import { checkBatch, planBatch } from './batch.js';
+import { loadRecord, saveRecord } from './record.js';
+
+const earliest = (readings, start) => readings.reduce((min, { at }) => Math.min(min, at), start);
+
+/** The record once readings of one vital, already gone from their table, are out of all else. */
+async function without(ctx, record, readings) {
+  const { member, context, twin, alerts } = record;
+  const { timeZone } = context;
+  const [{ kind }] = readings;
+  const days = new Set(readings.map(({ at }) => dayNumber(at, timeZone)));
+  const { from, to } = spanToRecheck(readings, alerts);
+  // A day to each side shows the rules what came just before and after.
+  const span = spanOfDays(dayNumber(from, timeZone) - 1, dayNumber(to, timeZone) + 1, timeZone);
+  const remaining = await readingsBetween(ctx.db, member.id, kind, span);
+  await clearRollups(ctx.db, member.id, kind, [...days]);
+  const onThoseDays = remaining.filter(({ at }) => days.has(dayNumber(at, timeZone)));
+  await addToRollups(ctx, member.id, onThoseDays);
+  // A step total is replaced all day long, and no alert rests on one alone.
+  if (kind === 'steps') return { ...record, twin: replaceDays(twin, readings, remaining, context) };
+  const result = dropReadings({ twin, readings, remaining, alerts }, context);
+  return { ...record, twin: result.twin, alerts: applied(alerts, result) };
+}
+
+// A corrected reading withdraws its alert and may raise another under the same key.
+const identity = ({ key, raisedAt }) => `${key} ${raisedAt}`;
+
+/** What became of a member's alerts. The rules give a new object for each that they change. */
+function changesBetween(before, after) {
+  const [old, standing] = [before, after].map(alerts => new Set(alerts.map(identity)));
+  const untouched = new Set(before);
+  return {
+    raised: after.filter(alert => !old.has(identity(alert))),
+    updated: after.filter(alert => old.has(identity(alert)) && !untouched.has(alert)),
+    withdrawn: before.filter(alert => !standing.has(identity(alert))),
+  };
+}
+
+/**
+ * The one way in which a health record changes: `removed` readings, already gone from their table,
+ * leave it and `fresh` ones enter, with the rollups, twin, alerts, goals and risk. The caller holds
+ * the member's lock.
+ */
+async function revise(ctx, member, { fresh = [], removed = [] }) {
+  const now = ctx.now.getTime();
+  const oldest = earliest(fresh, earliest(removed, now));
+  let record = await loadRecord(ctx, member, dateIn(oldest, ctx.config.timeZone));
+  if (removed.some(({ kind }) => kind !== 'steps')) {
+    const reaching = await alertsSince(ctx.db, member.id, earliest(removed, now));
+    record.alerts = [...new Map([...record.alerts, ...reaching].map(a => [a.key, a])).values()];
+  }
+  const before = record.alerts;
+  for (const kind of VITAL_KINDS) {
+    const ofKind = removed.filter(reading => reading.kind === kind);
+    if (ofKind.length) record = await without(ctx, record, ofKind);
+  }
+
+  const added = await insertReadings(ctx.db, member.id, fresh);
+  await addToRollups(ctx, member.id, added);
+  const result = takeBatch({ ...record, readings: added }, record.context);
+  const alerts = applied(record.alerts, result);
+  const heard = added.reduce(
+    (last, { source, at }) => (source === 'device' ? Math.max(last, Math.min(at, now)) : last),
+    Number(record.lastDeviceAt),
+  );
+  const lastDeviceAt = heard ? new Date(heard) : null;
+  await saveRecord(ctx, { ...record, twin: result.twin, alerts, lastDeviceAt });
+  const changes = changesBetween(before, alerts);
+  await storeAlerts(ctx, member, changes);
+  await settleGoals(ctx, member, record.goals, { added, removed });
+  return { added, changes };
+}
+
+export async function takeReadings(ctx) {
+  const { db, member, body } = ctx;
+  const { readings, rejected } = checkBatch(ctx, body.readings);
+  await lockHealth(db, member.id);
+  const { fresh, stale } = await planBatch(ctx, member.id, readings, body.deleted);
+  if (stale.length) await eraseReadings(db, member.id, stale);
+  const removed = stale.filter(reading => !reading.deleted);
+  const { added, changes } = await revise(ctx, member, { fresh, removed });
+  ctx.audit('vitals.synced', { memberId: member.id, data: { stored: added.length } });
+  const continued = changes.updated.filter(alert => restsOn(alert, added));
+  return {
+    stored: added.length,
+    duplicates: readings.length - added.length,
+    rejected,
+    alerts: [...changes.raised, ...continued].map(alert => presentAlert(ctx, member.id, alert)),
+  };
+}
+
+export async function deleteReading(ctx, member, reading) {
+  if (reading.source === 'device') await hideReading(ctx.db, reading);
+  else await eraseReadings(ctx.db, member.id, [reading]);
+  await revise(ctx, member, { removed: [reading] });
+  ctx.audit('vitals.deleted', { subjectId: reading.id, memberId: member.id });
+}
+
+/** Looks at the signals and the risk again, after something other than a reading has changed. */
+export async function reconsider(ctx, _changed, member) {
+  await lockHealth(ctx.db, member.id);
+  await revise(ctx, member, {});
+}

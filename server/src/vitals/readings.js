@@ -1,0 +1,147 @@
+import { timedId, timeOfId } from '@rafiq/rules/vitals/ids';
+import { baseUnit, VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
+import { sql } from 'kysely';
+import { anyOf, lock } from '../core/db/sql.js';
+
+// A reading is what was measured and when: that is its key, so a repeat is never stored twice. Only
+// an id that the phone sent is stored and indexed. The others are worked out from the key.
+
+/** Makes the writes to one member's health record take turns. Take it before any of their rows. */
+export const lockHealth = (db, memberId) => lock(db, `health ${memberId}`);
+
+export const keyOf = ({ kind, at, value, value2, resting }) =>
+  `${kind} ${at} ${value} ${value2} ${resting}`;
+
+/** A row as the rules take it, with its `id` and `memberId`. */
+function readingOf({ id, memberId, kind, takenAt, value, value2, resting, manual, ...rest }) {
+  const reading = { kind, at: takenAt.getTime(), value, value2: value2 || null, resting };
+  return {
+    ...reading,
+    ...rest,
+    id: id ?? timedId(reading.at, memberId, keyOf(reading)),
+    memberId,
+    source: manual ? 'manual' : 'device',
+  };
+}
+
+export function presentReading(row) {
+  const { at, deleted, ...reading } = readingOf(row);
+  return { ...reading, unit: baseUnit(reading.kind), takenAt: row.takenAt };
+}
+
+const everyReading = (db, memberId) =>
+  db.selectFrom('readings').selectAll().where('memberId', '=', memberId);
+
+export const selectReadings = (db, memberId) =>
+  everyReading(db, memberId).where('deleted', '=', false);
+
+/** One vital's readings between two times in milliseconds, both included, oldest first. */
+export async function readingsBetween(db, memberId, kind, { from, to }) {
+  const rows = await selectReadings(db, memberId)
+    .where('kind', '=', kind)
+    .where('takenAt', '>=', new Date(from))
+    .where('takenAt', '<=', new Date(to))
+    .orderBy('takenAt')
+    .execute();
+  return rows.map(readingOf);
+}
+
+/** The stored readings whose `id` or `externalId` is one of these. */
+export async function readingsNamed(db, memberId, name, values) {
+  if (!values.length) return [];
+  const rows = await everyReading(db, memberId)
+    .where(name, 'is not', null)
+    .where(anyOf(name, values))
+    .execute();
+  return rows.map(readingOf);
+}
+
+/** The reading of any of these members that has an id, of either sort. */
+export async function findReading(db, memberIds, id) {
+  const theirs = db
+    .selectFrom('readings')
+    .selectAll()
+    .where(anyOf('memberId', memberIds))
+    .where('deleted', '=', false);
+  const atItsTime = theirs
+    .where(anyOf('kind', VITAL_KINDS))
+    .where('takenAt', '=', new Date(timeOfId(id)));
+  const rows = await theirs.where('id', '=', id).unionAll(atItsTime).execute();
+  return rows.map(readingOf).find(reading => reading.id === id);
+}
+
+/** Each vital's newest reading as the API gives it, by kind. */
+export async function latestReadings(db, memberId) {
+  const { rows } = await sql`
+    select r.* from unnest(enum_range(null::vital)) as k (kind), lateral (
+      select * from readings where member_id = ${memberId} and kind = k.kind and not deleted
+      order by taken_at desc limit 1
+    ) r
+  `.execute(db);
+  return Object.fromEntries(rows.map(row => [row.kind, presentReading(row)]));
+}
+
+// Every value is a number, a boolean or one of our own words, so none needs quoting.
+const column = (readings, pick) => `{${readings.map(pick).join()}}`;
+
+// `unnest` pads a shorter array with nulls.
+const optionalColumn = (readings, name) =>
+  readings.some(reading => reading[name]) ? readings.map(reading => reading[name]) : [];
+
+const keyColumns = readings => sql`
+  ${column(readings, ({ kind }) => kind)}::vital[],
+  ${column(readings, ({ at }) => at)}::bigint[],
+  ${column(readings, ({ value }) => value)}::float8[],
+  ${column(readings, ({ value2 }) => value2 ?? 0)}::float8[],
+  ${column(readings, ({ resting }) => (resting ? 't' : 'f'))}::boolean[]
+`;
+
+/** Stores readings, and gives those that were new. */
+export async function insertReadings(db, memberId, readings) {
+  if (!readings.length) return [];
+  // Nearly every batch is all new, and then nothing needs to come back.
+  const { rows } = await sql`
+    with added as (
+      insert into readings
+        (member_id, kind, taken_at, value, value2, resting, manual, entered_unit, id, external_id)
+      select ${memberId}, kind, to_timestamp(at / 1000::float8), value, value2, resting, manual,
+        unit, id, external_id
+      from unnest(
+        ${keyColumns(readings)},
+        ${column(readings, ({ source }) => (source === 'manual' ? 't' : 'f'))}::boolean[],
+        ${column(readings, ({ enteredUnit }) => enteredUnit)}::text[],
+        ${optionalColumn(readings, 'id')}::uuid[],
+        ${optionalColumn(readings, 'externalId')}::text[]
+      ) as r (kind, at, value, value2, resting, manual, unit, id, external_id)
+      on conflict do nothing
+      returning kind, taken_at, value, value2, resting
+    )
+    select case when count(*) < ${readings.length} then array_to_json(array(
+      select json_build_object('kind', kind, 'at', extract(epoch from taken_at) * 1000,
+        'value', value, 'value2', nullif(value2, 0), 'resting', resting) from added
+    )) end as only_these from added
+  `.execute(db);
+  const [{ onlyThese }] = rows;
+  if (!onlyThese) return readings;
+  const added = new Set(onlyThese.map(keyOf));
+  return readings.filter(reading => added.delete(keyOf(reading)));
+}
+
+const isAmong = readings => sql`
+  (kind, taken_at, value, value2, resting) in (
+    select kind, to_timestamp(at / 1000::float8), value, value2, resting
+    from unnest(${keyColumns(readings)}) as r (kind, at, value, value2, resting)
+  )
+`;
+
+export const eraseReadings = (db, memberId, readings) =>
+  db.deleteFrom('readings').where('memberId', '=', memberId).where(isAmong(readings)).execute();
+
+/** Takes a reading out of use but keeps its key, so that the next sync does not bring it back. */
+export const hideReading = (db, reading) =>
+  db
+    .updateTable('readings')
+    .set({ deleted: true })
+    .where('memberId', '=', reading.memberId)
+    .where(isAmong([reading]))
+    .execute();
