@@ -1,0 +1,70 @@
+import KINDS from '../benefits/vocabulary.js';
+import { keywordsOf, wordsOf } from '../words/words.js';
+import appWords from './app-words.js';
+import healthWords from './health-words.js';
+import insuranceWords from './insurance-words.js';
+import { EMERGENCIES, INTENTS } from './intents.js';
+import { createReader } from './reader.js';
+
+const services = Object.values(KINDS)
+  .map(({ words }) => words)
+  .join();
+const CENTRAL = wordsOf('claim status policy مطالبة تأمين');
+const read = createReader(
+  { ...insuranceWords, ...healthWords, ...appWords, service: services },
+  CENTRAL,
+);
+
+/** Concepts that ask something about a subject without being one. */
+const FRAME = new Set(
+  'again terms howMuch cover why when required preApproval unable wife son daughter children mother father mine'.split(
+    ' ',
+  ),
+);
+const MAX_FOLLOW_UP_WORDS = 7;
+
+/** `a|b c !d` holds when a or b is there, and c is, and d is not. */
+const holds = (rule, concepts) =>
+  rule.split(' ').every(
+    term =>
+      term
+        .replace('!', '')
+        .split('|')
+        .some(name => concepts.has(name)) !== term.startsWith('!'),
+  );
+
+/** The language that most of a text's words are in, or undefined if it has none. */
+export function languageOfText(text) {
+  const count = pattern => wordsOf(text).filter(word => pattern.test(word)).length;
+  const [arabic, latin] = [count(/\p{Script=Arabic}/u), count(/[a-z]/)];
+  if (!arabic && !latin) return undefined;
+  return arabic >= latin ? 'ar' : 'en';
+}
+
+/**
+ * Reads a question. `intents` are its possible meanings, likeliest first. `namesBenefit` says whether
+ * a text names a line of the member's table, which may use words that no vocabulary has.
+ */
+export function understand(text, namesBenefit = () => false) {
+  const { words, concepts, unknown } = read(text);
+  const corrected = words.join(' ');
+  const followsUp =
+    concepts.has('again') &&
+    words.length <= MAX_FOLLOW_UP_WORDS &&
+    !unknown.length &&
+    [...concepts].every(concept => FRAME.has(concept));
+  if (namesBenefit(corrected)) concepts.add('listed').add('service');
+  if (unknown.length) concepts.add('unknown');
+  if (/\d/.test(corrected)) concepts.add('figure');
+  if (keywordsOf(text).length <= 3) concepts.add('brief');
+  return {
+    text,
+    corrected,
+    concepts,
+    followsUp,
+    isEmergency: EMERGENCIES.some(rule => holds(rule, concepts)),
+    intents: [
+      ...new Set(INTENTS.filter(([, rule]) => holds(rule, concepts)).map(([intent]) => intent)),
+    ],
+  };
+}

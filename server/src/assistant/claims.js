@@ -1,0 +1,83 @@
+import { findBenefits } from '@rafiq/rules/benefits/lookup';
+import { explainPayout } from '@rafiq/rules/claims/explanation';
+import { isShort } from '@rafiq/rules/claims/payout';
+import { detailsOf } from '../claims/detail.js';
+import { recordsAsked } from './records.js';
+import { joined, lines, sentences } from './wording.js';
+
+/** Why a claim was refused or paid short, in the words of its explanation of benefits. */
+function deductions({ translate, language, major }, claim) {
+  if (!claim.breakdown) return [];
+  return explainPayout(claim, translate[language], language)
+    .filter(({ part }) => part !== 'payable')
+    .map(({ part, label, amount, why, action }) =>
+      sentences(
+        `• ${label}: ${major(amount, claim.payoutCurrency)}.`,
+        why,
+        part !== 'copay' && action,
+      ),
+    );
+}
+
+function nextStep({ say, date, local }, claim, { step }) {
+  const { dueDate, overdue, request } = claim;
+  if (step === 'documents') {
+    const wanted = request.documents.map(document => `• ${local(document, 'name')}`);
+    return lines(say('claim.documents'), wanted, request.reason && local(request.reason, 'text'));
+  }
+  if (step !== 'review' && step !== 'appeal') return say(`claim.${step}`);
+  return sentences(
+    say(`claim.${step}`),
+    say(overdue ? 'claim.overdue' : 'claim.due', { date: date(dueDate) }),
+  );
+}
+
+function describe(talk, claim) {
+  const { say, link, code, major, date, local, translate, language, question } = talk;
+  const reference = code(claim.reference);
+  const explains =
+    claim.status === 'rejected' ||
+    claim.reason ||
+    ['refused', 'why'].some(name => question.concepts.has(name));
+  return {
+    text: lines(
+      sentences(
+        say('claim.summary', {
+          reference,
+          name: local(claim.patient, 'fullName'),
+          provider: claim.providerName,
+          date: date(claim.serviceDate),
+          amount: major(claim.amount, claim.currency),
+          status: translate[language](`claimStatus.${claim.status}`),
+        }),
+        claim.approvedAmount &&
+          say(`claim.granted.${claim.type}`, {
+            amount: major(claim.approvedAmount, claim.payoutCurrency),
+          }),
+      ),
+      explains && deductions(talk, claim),
+      claim.next.map(step => nextStep(talk, claim, step)),
+      claim.appealBy && say('claim.appealBy', { date: date(claim.appealBy) }),
+    ),
+    links: [link('claim', `claims/${claim.id}?memberId=${claim.memberId}`, { reference })],
+  };
+}
+
+export default async function claims(talk) {
+  const { say, link, people, question, coverOf } = talk;
+  const named = findBenefits((await coverOf(people[0])).benefits, question.corrected).map(
+    ({ id }) => id,
+  );
+  const { records, lead } = await recordsAsked(talk, 'claims', {
+    isOpen: claim => claim.isOpen,
+    isRefused: claim => claim.breakdown && isShort(claim.breakdown),
+    isNamed: claim => named.includes(claim.benefitId),
+  });
+  const details = records.length ? await detailsOf(talk, records) : [];
+  const all = link('claims', `claims?memberId=${people[0].id}`);
+  return joined([
+    lead && { text: say(`claim.${lead}`, { name: talk.local(people[0], 'fullName') }) },
+    ...details.map(claim => describe(talk, claim)),
+    { links: records.length ? [all] : [link('newClaim', 'claims/new'), all] },
+  ]);
+}

@@ -1,0 +1,4 @@
+export default ({ say, link }) => ({
+  text: say('links.preApprovals'),
+  links: [link('preApprovals', 'pre-approvals')],
+});
