@@ -47,14 +47,16 @@ export const queueQuery = listQuery({
   dueBy: field.date(),
   olderThanDays: joi.number().min(0).max(3650),
   lookAlike: joi.boolean().description('Only claims that look like another'),
-  sort: field.oneOf(['due', 'age']).description('Soonest due for `decide`, else oldest first'),
+  sort: field.oneOf(['due', 'age']).description('`due` lists only claims that wait for a decision'),
 });
 
 export async function listQueue(ctx) {
   const { db, query, now, today } = ctx;
   const { status, memberId, type, assignee, overdue, dueBy, olderThanDays, lookAlike } = query;
   const queue = query.queue ?? (status || memberId ? undefined : 'decide');
+  const sort = query.sort ?? (queue === 'decide' ? 'due' : 'age');
   const conditions = [
+    sort === 'due' && OWES_DECISION,
     QUEUES[queue],
     status && sql`status = ${status}`,
     type && sql`type = ${type}`,
@@ -73,7 +75,6 @@ export async function listQueue(ctx) {
     .select(sql`(select member_no from members where id = member_id)`.as('memberNo'))
     .where(sql.join(conditions.filter(Boolean), sql` and `));
   const present = claimPresenter(ctx);
-  const sort = query.sort ?? (queue === 'decide' ? 'due' : 'age');
   return page(select, query, {
     by: [sort === 'due' ? 'dueDate' : 'createdAt', 'id'],
     order: 'asc',
