@@ -93,8 +93,11 @@ test('a booking is refused for each reason that forbids it, and the slot stays f
   ]) {
     assert.equal(await codeOf(client, '/appointments', { ...visit, ...change }), code);
   }
+  const offered = async () => (await family.get('/slots/services')).items;
+  assert.deepEqual(await offered(), [{ mode: 'home', service: 'vaccination' }]);
   const id = randomUUID();
   const first = await family.post('/appointments', { ...visit, id });
+  assert.deepEqual(await offered(), []);
   assert.equal(first.address, '٧ طريق الواحة');
   assert.deepEqual(await family.post('/appointments', { ...visit, id }), first);
 

@@ -24,6 +24,26 @@ const openSlots = ({ db, now, query }) =>
       return eb.and({ providerId, mode, service });
     });
 
+/** Hops through the index from one pair to the next, so its cost does not grow with the slots. */
+async function servicesOffered(ctx) {
+  const free = openSlots(ctx)
+    .select('slots.id')
+    .where(sql`(mode, service) = (pair.mode, pair.service)`);
+  const { rows } = await sql`
+    with recursive pair as (
+      (select mode, service from slots where state = 'open' order by mode, service limit 1)
+      union all
+      select later.* from pair, lateral (
+        select mode, service from slots
+        where state = 'open' and (mode, service) > (pair.mode, pair.service)
+        order by mode, service limit 1
+      ) later
+    )
+    select pair.* from pair, lateral ${free.limit(sql.lit(1))} free
+  `.execute(ctx.db);
+  return rows;
+}
+
 const filters = { providerId: field.id(), mode: field.oneOf(MODES), service: serviceField() };
 const byStart = { by: ['start', 'slots.id'], order: 'asc' };
 
@@ -34,10 +54,7 @@ export default [
     summary: 'Each mode and service that has a free slot in the next 60 days',
     access: signedIn,
     query: listQuery({ providerId: filters.providerId }),
-    handler: async ctx =>
-      wholeList(
-        await openSlots(ctx).select(['mode', 'service']).distinct().orderBy('service').execute(),
-      ),
+    handler: async ctx => wholeList(await servicesOffered(ctx)),
   },
   {
     method: 'GET',

@@ -14,7 +14,7 @@ export const up = script(`
     start timestamptz not null,
     state text not null default 'open'
   );
-  create index on slots (mode, start) where state = 'open';
+  create index on slots (mode, service, start) include (provider_id) where state = 'open';
   create index on slots (provider_id, start, id);
 
   create table appointments (

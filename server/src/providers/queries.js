@@ -16,10 +16,10 @@ export function presentProvider({ searchText: _searchText, ...provider }) {
 const distanceFrom = ({
   lat,
   lng,
-}) => sql`round((${sql.lit(EARTH_DIAMETER_KM)} * asin(least(1, sqrt(
+}) => sql`round(100 * ${sql.lit(EARTH_DIAMETER_KM)} * asin(least(1, sqrt(
   sin(radians(lat - ${lat}) / 2) ^ 2 +
   cos(radians(lat)) * cos(radians(${lat})) * sin(radians(lng - ${lng}) / 2) ^ 2
-))))::numeric, 2)`;
+)))) / 100`;
 
 /** A page of the network: nearest first when a position is given, else by name. */
 export function searchProviders(db, query) {
