@@ -56,6 +56,7 @@ export default [
       globals: {
         ...globals['shared-node-browser'],
         __DEV__: 'readonly',
+        process: 'readonly',
         requestAnimationFrame: 'readonly',
       },
     },

@@ -87,7 +87,16 @@ test('an old refresh token reused after its successor ends the sign-in', async (
 test('signing out ends the tokens and the socket', async () => {
   const tokens = await signIn(await server.family());
   const closed = (await server.socket({ token: () => tokens.accessToken })).next('disconnect');
-  await anonymous.post('/auth/sign-out', undefined, bearer(tokens));
+  await anonymous.post('/auth/sign-out', { refreshToken: tokens.refreshToken });
   assert.equal(await closed, 'io server disconnect');
   assert.equal((await refresh(tokens)).status, 401);
+});
+
+test('the member or staff can sign a lost phone out', async () => {
+  const family = await server.family();
+  const [lost, own] = [await signIn(family), await signIn(family)];
+  await anonymous.post('/auth/sign-out-others', undefined, bearer(own));
+  assert.deepEqual([await statusWith(lost), await statusWith(own)], [401, 200]);
+  await server.office('members', 'sign-out', family.userId);
+  assert.equal(await statusWith(own), 401);
 });

@@ -1,11 +1,13 @@
 import { codeRequestSchema, codeVerifySchema } from '@rafiq/rules/auth/schemas';
 import { joi } from '@rafiq/rules/common/schema';
-import { anyone, signedIn } from '../core/access.js';
+import { anyone, signedIn, staff } from '../core/access.js';
 import { badField } from '../core/errors.js';
 import { identifiedBy } from '../members/queries.js';
 import { sendSms } from '../sms/service.js';
 import { issueCode, redeemCode } from './codes.js';
-import { endSessions, refreshSession, startSession } from './sessions.js';
+import { endSessions, readRefreshToken, refreshSession, startSession } from './sessions.js';
+
+const refreshSchema = joi.object({ refreshToken: joi.string().max(200).required() });
 
 const findPrincipal = ({ db, crypto }, identifier) =>
   db
@@ -64,14 +66,39 @@ export default [
     url: '/auth/refresh',
     summary: 'Exchange a refresh token for a new pair',
     access: anyone,
-    body: joi.object({ refreshToken: joi.string().max(200).required() }),
+    body: refreshSchema,
     handler: ctx => refreshSession(ctx, ctx.body.refreshToken),
   },
   {
     method: 'POST',
     url: '/auth/sign-out',
-    summary: 'End this sign-in and close its socket',
+    summary: 'End the sign-in that a refresh token belongs to, and close its socket',
+    access: anyone,
+    body: refreshSchema,
+    async handler(ctx) {
+      const { id } = readRefreshToken(ctx.crypto, ctx.body.refreshToken);
+      return { ended: await endSessions(ctx, ['id', '=', id]) };
+    },
+  },
+  {
+    method: 'POST',
+    url: '/auth/sign-out-others',
+    summary: 'End the user’s sign-ins on every other phone',
     access: signedIn,
-    handler: async ctx => ({ ended: await endSessions(ctx, 'id', ctx.actor.sessionId) }),
+    handler: async ctx => ({
+      ended: await endSessions(
+        ctx,
+        ['userId', '=', ctx.actor.id],
+        ['id', '<>', ctx.actor.sessionId],
+      ),
+    }),
+  },
+  {
+    method: 'POST',
+    url: '/staff/users/:id/sign-out',
+    summary: 'Sign a user out everywhere, as for a lost phone',
+    office: 'members sign-out',
+    access: staff(['support', 'admin'], { table: 'users' }),
+    handler: async ctx => ({ ended: await endSessions(ctx, ['userId', '=', ctx.record.id]) }),
   },
 ];

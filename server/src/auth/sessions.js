@@ -24,6 +24,12 @@ function signingKey(crypto) {
 const refreshTokenOf = (crypto, id, generation) =>
   `${id}.${generation}.${crypto.hash('refresh token', `${id}.${generation}`)}`;
 
+export function readRefreshToken(crypto, token) {
+  const [id, generation] = token.split('.');
+  if (!sameSecret(token, refreshTokenOf(crypto, id, generation))) throw signInRequired();
+  return { id, generation: Number(generation) };
+}
+
 async function tokensFor({ crypto, now }, { id, userId, generation }) {
   const accessToken = await new SignJWT({ sid: id, gen: generation })
     .setProtectedHeader({ alg: 'HS256' })
@@ -39,12 +45,12 @@ export async function startSession(ctx, userId) {
   return tokensFor(ctx, session);
 }
 
-/** Ends the sign-ins whose `column` (`id` or `userId`) has this value, and closes their sockets. */
-export async function endSessions(ctx, column, value) {
+/** Ends the sign-ins that meet every `[column, operator, value]`, and closes their sockets. */
+export async function endSessions(ctx, ...conditions) {
   const ended = await ctx.db
     .updateTable('sessions')
     .set({ endedAt: ctx.now })
-    .where(column, '=', value)
+    .where(eb => eb.and(conditions.map(condition => eb(...condition))))
     .where('endedAt', 'is', null)
     .returning('id')
     .execute();
@@ -58,9 +64,7 @@ export async function endSessions(ctx, column, value) {
  * copied, and ends the sign-in.
  */
 export async function refreshSession(ctx, token) {
-  const [id, written] = token.split('.');
-  if (!sameSecret(token, refreshTokenOf(ctx.crypto, id, written))) throw signInRequired();
-  const generation = Number(written);
+  const { id, generation } = readRefreshToken(ctx.crypto, token);
   const session = await ctx.db
     .selectFrom('sessions')
     .selectAll()
@@ -78,7 +82,7 @@ export async function refreshSession(ctx, token) {
   const answerWasLost =
     session.usedGeneration < session.generation || ctx.now - session.rotatedAt < RACE_GRACE;
   if (generation === session.generation - 1 && answerWasLost) return tokensFor(ctx, session);
-  await endSessions(ctx, 'id', id);
+  await endSessions(ctx, ['id', '=', id]);
   ctx.audit('session.tokenReused', { subjectId: session.userId });
   return signInRequired();
 }

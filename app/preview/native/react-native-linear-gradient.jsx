@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+
+export default function LinearGradient({
+  colors,
+  start = { x: 0.5, y: 0 },
+  end = { x: 0.5, y: 1 },
+  style,
+  ...rest
+}) {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const backgroundImage = `linear-gradient(${angle}rad, ${colors.join(', ')})`;
+  return <View style={[{ backgroundImage }, style]} {...rest} />;
+}

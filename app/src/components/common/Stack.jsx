@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { space } from '../../styles/tokens';
+
+/** Lays children out in a column, or with `row` in a line. `gap` is a step of `space`, or 0. */
+const Stack = ({ row, gap = 'md', align, justify, wrap, grow, style, ...rest }) => (
+  <View
+    style={[
+      {
+        flexDirection: row ? 'row' : 'column',
+        gap: space[gap] ?? gap,
+        alignItems: align ?? (row ? 'center' : 'stretch'),
+        justifyContent: justify,
+        flexWrap: wrap ? 'wrap' : 'nowrap',
+      },
+      grow && { flex: 1 },
+      style,
+    ]}
+    {...rest}
+  />
+);
+
+export default Stack;

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { boot } from '../api/account';
+import { useSession } from '../api/session';
+import BootScreen from '../screens/auth/BootScreen';
+import LanguageScreen from '../screens/auth/LanguageScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import LockGate from '../screens/more/security/LockGate';
+import { usePreferences } from '../services/preferences';
+import SignedIn from './SignedIn';
+
+const Root = () => {
+  const ready = useSession(state => state.ready);
+  const userId = useSession(state => state.userId);
+  const language = usePreferences(state => state.language);
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    boot().catch(showBoundary);
+  }, [showBoundary]);
+
+  if (!ready) return <BootScreen />;
+  if (!language) return <LanguageScreen />;
+  if (!userId) return <SignInScreen />;
+  return (
+    <LockGate key={userId}>
+      <SignedIn />
+    </LockGate>
+  );
+};
+
+export default Root;

@@ -1,0 +1,61 @@
+import {
+  createNavigationContainerRef,
+  getStateFromPath,
+  StackActions,
+} from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { switchMember } from '../api/session';
+import { contributions } from '../registry';
+
+const SCHEME = 'rafiq://';
+
+export const navigationRef = createNavigationContainerRef();
+
+/** Every feature's screens, by name. */
+export const allScreens = () => Object.assign({}, ...contributions('screens'));
+
+let waiting;
+
+/** The route that a `rafiq://` link names, or undefined. */
+export function routeOf(link) {
+  if (!link.startsWith(SCHEME)) return undefined;
+  const paths = Object.entries(allScreens()).flatMap(([name, { path }]) =>
+    path ? [[name, path]] : [],
+  );
+  return getStateFromPath(link.slice(SCHEME.length), { screens: Object.fromEntries(paths) })
+    ?.routes[0];
+}
+
+/**
+ * Opens a link's screen, with its path and query as params, and switches to its `memberId`. A link
+ * that comes before sign-in waits for it. With `replace`, the screen in view is left behind.
+ */
+export function openLink(link, { replace, ...extra } = {}) {
+  const route = routeOf(link);
+  if (!route) return;
+  if (!navigationRef.isReady()) {
+    waiting = () => openLink(link, extra);
+    return;
+  }
+  const params = { ...route.params, ...extra };
+  if (params.memberId) switchMember(params.memberId);
+  if (allScreens()[route.name].tab) {
+    navigationRef.navigate('Tabs', { screen: route.name, params }, { pop: true });
+  } else if (replace) {
+    navigationRef.dispatch(StackActions.replace(route.name, params));
+  } else {
+    navigationRef.navigate(route.name, params);
+  }
+}
+
+export function openWaitingLink() {
+  const open = waiting;
+  waiting = undefined;
+  open?.();
+}
+
+/** Follows links that other apps open. */
+export function followLinks() {
+  Linking.addEventListener('url', ({ url }) => openLink(url));
+  Linking.getInitialURL().then(url => url && openLink(url));
+}

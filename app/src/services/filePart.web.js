@@ -1,0 +1,4 @@
+export async function appendFile(form, field, { bytes, name, type }) {
+  form.append(field, new Blob([bytes], { type }), name);
+  return () => {};
+}

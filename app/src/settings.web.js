@@ -1,0 +1,2 @@
+/** The preview talks to the server that it came from. */
+export const settings = { serverUrl: globalThis.location.origin };
