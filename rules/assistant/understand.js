@@ -21,6 +21,7 @@ const FRAME = new Set(
     ' ',
   ),
 );
+const DISEASE = /...(itis|osis|a?emia|algia|pathy|oma|rrh?o?ea)$/;
 const MAX_FOLLOW_UP_WORDS = 7;
 
 /** `a|b c !d` holds when a or b is there, and c is, and d is not. */
@@ -55,6 +56,9 @@ export function understand(text, namesBenefit = () => false) {
     [...concepts].every(concept => FRAME.has(concept));
   if (namesBenefit(corrected)) concepts.add('listed').add('service');
   if (unknown.length) concepts.add('unknown');
+  if (unknown.length > 1 && !concepts.has('mine') && !concepts.has('plan'))
+    concepts.add('elsewhere');
+  if (unknown.some(word => DISEASE.test(word))) concepts.add('symptom');
   if (/\d/.test(corrected)) concepts.add('figure');
   if (keywordsOf(text).length <= 3) concepts.add('brief');
   return {

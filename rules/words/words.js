@@ -32,7 +32,8 @@ export function formsOf(word) {
   const shortened = ENDINGS.flatMap(([ending, rest]) =>
     stems.map(stem => stem.replace(ending, rest)),
   );
-  const isWhole = form => form.length > 2 || form === word || ([unjoined, bare].includes(form) && form.length === 2);
+  const isWhole = form =>
+    form.length > 2 || form === word || ([unjoined, bare].includes(form) && form.length === 2);
   return [...new Set([...stems, ...shortened])].filter(isWhole);
 }
 

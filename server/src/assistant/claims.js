@@ -36,9 +36,7 @@ function describe(talk, claim) {
   const { say, link, code, major, date, local, translate, language, question } = talk;
   const reference = code(claim.reference);
   const explains =
-    claim.status === 'rejected' ||
-    claim.reason ||
-    ['refused', 'why'].some(name => question.concepts.has(name));
+    claim.status === 'rejected' || ['refused', 'why'].some(name => question.concepts.has(name));
   return {
     text: lines(
       sentences(
@@ -59,7 +57,7 @@ function describe(talk, claim) {
       claim.next.map(step => nextStep(talk, claim, step)),
       claim.appealBy && say('claim.appealBy', { date: date(claim.appealBy) }),
     ),
-    links: [link('claim', `claims/${claim.id}?memberId=${claim.memberId}`, { reference })],
+    links: [link('claim', `claims/${claim.id}`, { reference, memberId: claim.memberId })],
   };
 }
 
@@ -74,7 +72,7 @@ export default async function claims(talk) {
     isNamed: claim => named.includes(claim.benefitId),
   });
   const details = records.length ? await detailsOf(talk, records) : [];
-  const all = link('claims', `claims?memberId=${people[0].id}`);
+  const all = link('claims', 'claims', { memberId: people[0].id });
   return joined([
     lead && { text: say(`claim.${lead}`, { name: talk.local(people[0], 'fullName') }) },
     ...details.map(claim => describe(talk, claim)),

@@ -48,7 +48,8 @@ const forEachPerson = answerFor => async talk => {
       end: date(cover.endDate),
     };
     const open = (key, path = key) =>
-      link(talk.people.length > 1 ? 'ofPerson' : key, `${path}?memberId=${person.id}`, {
+      link(talk.people.length > 1 ? 'ofPerson' : key, path, {
+        memberId: person.id,
         label: say(`links.${key}`),
         name: about.name,
       });

@@ -51,7 +51,15 @@ async function answer(ctx, thread, text) {
   const people =
     peopleIn(question, family) ??
     family.filter(({ id }) => (question.memberIds ?? [member.id]).includes(id));
-  const talk = { ...ctx, ...wordingIn(language, ctx), language, question, member, people, coverOf };
+  const talk = {
+    ...ctx,
+    ...wordingIn(language, ctx, member),
+    language,
+    question,
+    member,
+    people,
+    coverOf,
+  };
 
   const { isEmergency, intents, concepts, corrected } = question;
   const asksMore = ['cover', 'terms', 'claim', 'refund', 'preApproval'].some(name =>

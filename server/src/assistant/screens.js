@@ -48,10 +48,9 @@ const SCREENS = {
   unsure: ['callback', 'knowledge'],
 };
 
-function linkTo({ link, people, member }, screen) {
-  const path = PATHS[screen] ?? screen;
-  const other = people.length === 1 && people[0] !== member && !path.includes('?');
-  return link(screen, other ? `${path}?memberId=${people[0].id}` : path);
+function linkTo({ link, people }, screen) {
+  const memberId = people.length === 1 && screen !== 'callback' ? people[0].id : undefined;
+  return link(screen, PATHS[screen] ?? screen, { memberId });
 }
 
 const pointTo = (intent, screens) => talk => ({

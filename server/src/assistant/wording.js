@@ -5,11 +5,12 @@ import { formatMoney, toMajor } from '@rafiq/rules/common/money';
 import { localized } from '@rafiq/rules/common/translations';
 
 /** What an answer is written with, in the language of its question. */
-export function wordingIn(language, { translate, config }) {
+export function wordingIn(language, { translate, config }, member) {
   const say = (key, params) => translate[language](`assistant.${key}`, params);
-  const link = (key, path, params) => ({
+  // A link names its member only when that is not the one whom the app is already showing.
+  const link = (key, path, { memberId = member.id, ...params } = {}) => ({
     label: say(`links.${key}`, params),
-    url: `rafiq://${path}`,
+    url: `rafiq://${path}${memberId === member.id ? '' : `?memberId=${memberId}`}`,
   });
   return {
     say,
