@@ -36,10 +36,10 @@ export async function statementOf(ctx, family, month) {
       type: 'table',
       columns: columns(
         ['claim', 5],
-        ['care', 8],
+        ['care', 7],
         ['status', 5],
-        ['claimed', 5, 'end'],
-        ['covered', 5, 'end'],
+        ['claimed', 5.5, 'end'],
+        ['covered', 5.5, 'end'],
       ),
       rows: claims.map(claim => [
         `${claim.reference}\n${day(claim.serviceDate)}`,
