@@ -1,9 +1,14 @@
-import { MINUTE } from '../common/calendar.js';
+import { HOUR, MINUTE } from '../common/calendar.js';
 import { SENSOR_GAP } from '../vitals/thresholds.js';
 import { SCALE } from './days.js';
 
 const LAGS = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180];
+const STRETCHES = LAGS.map((lag, index) => {
+  const minutes = lag - (LAGS[index - 1] ?? 0);
+  return { lag, minutes, scale: 3 * (5 / minutes) ** 0.8 };
+});
 const LEAST_RUN = 15 * MINUTE;
+export const LONGEST_RUN = 4 * HOUR;
 const PERSONAL_DAYS = 14;
 
 /** How the sensor's last two weeks went, drawn towards a typical wearer while they are few. */
@@ -33,22 +38,21 @@ export function forecastInputs({ trace, days }) {
   if (last < 1) return null;
   const [at, value] = trace[last];
   let start = last;
-  while (start > 0 && trace[start][0] - trace[start - 1][0] <= SENSOR_GAP) start -= 1;
+  const joins = ([time], [next]) => next - time <= SENSOR_GAP && at - time <= LONGEST_RUN;
+  while (start > 0 && joins(trace[start - 1], trace[start])) start -= 1;
   if (at - trace[start][0] < LEAST_RUN) return null;
 
   const inputs = [2.5 * Math.log(value / 7)];
   let index = last;
   let later = value;
-  let laterLag = 0;
-  for (const lag of LAGS) {
+  for (const { lag, scale } of STRETCHES) {
     const time = at - lag * MINUTE;
     while (index > start && trace[index][0] > time) index -= 1;
     const [from, fromValue] = trace[index];
     const [to, toValue] = trace[index + 1];
     const then = fromValue + ((toValue - fromValue) * Math.max(0, time - from)) / (to - from);
-    inputs.push((later - then) * 3 * (5 / (lag - laterLag)) ** 0.8);
+    inputs.push((later - then) * scale);
     later = then;
-    laterLag = lag;
   }
 
   // A noisy sensor's last slope deserves less trust.
@@ -74,3 +78,11 @@ export function forecastInputs({ trace, days }) {
   );
   return inputs;
 }
+
+/** The highest slope of the last half hour, in mmol/L a minute. Under 0, it fell all the way. */
+export const highestSlope = inputs =>
+  Math.max(
+    ...STRETCHES.filter(({ lag }) => lag <= 30).map(
+      ({ minutes, scale }, index) => inputs[index + 1] / scale / minutes,
+    ),
+  );

@@ -1,5 +1,5 @@
 import { LIMITS, SENSOR_GAP } from '../vitals/thresholds.js';
-import { forecastInputs } from './forecast-inputs.js';
+import { forecastInputs, highestSlope } from './forecast-inputs.js';
 import MODEL from './forecast-model.js';
 import { logistic, runNetwork } from './network.js';
 import { clamp } from './statistics.js';
@@ -10,10 +10,20 @@ const SENSOR_RANGE = [2.2, 27.8];
 /** The low-soon network is fitted on, and asked about, only readings in this range. */
 export const mayFallLow = value => value >= LIMITS.glucose.low && value < 12;
 
+const STEADY_FALL_MINUTES = 20;
+
+function riskOfLow(model, value, inputs) {
+  if (!mayFallLow(value)) return 0;
+  // The recorded people ate when they saw a fall, so the network expects many falls to stop. One
+  // that has held for half an hour is not left to it.
+  if (value + STEADY_FALL_MINUTES * highestSlope(inputs) < LIMITS.glucose.low) return 1;
+  return logistic(runNetwork(model.low, inputs));
+}
+
 /** A model's forecast and its risk of a low, from a reading and its `forecastInputs`. */
 export const predict = (model, value, inputs) => ({
   in30: clamp(value + runNetwork(model.change, inputs), ...SENSOR_RANGE),
-  risk: mayFallLow(value) ? logistic(runNetwork(model.low, inputs)) : 0,
+  risk: riskOfLow(model, value, inputs),
 });
 
 /**

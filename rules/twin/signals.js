@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../common/calendar.js';
+import { ADULT_AGE } from '../members/cover.js';
 import { ALERT_KINDS, newAlert } from '../vitals/alerts.js';
 import { hasHeartFailure } from '../vitals/conditions.js';
-import { ADULT_AGE } from '../vitals/thresholds.js';
 import { dayNumber } from './days.js';
 import { glucoseForecast } from './forecast.js';
 import { highWeek, sustainedHigh } from './glucose.js';

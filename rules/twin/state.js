@@ -1,6 +1,8 @@
-import { HOUR, MINUTE } from '../common/calendar.js';
+import { MINUTE } from '../common/calendar.js';
 import { VITAL_KINDS } from '../vitals/kinds.js';
+import { SENSOR_GAP } from '../vitals/thresholds.js';
 import { dayNumber, isSummarised, summarise } from './days.js';
+import { LONGEST_RUN } from './forecast-inputs.js';
 import { ILLNESS_HISTORY_DAYS } from './illness.js';
 
 /**
@@ -25,7 +27,8 @@ const WINDOW_DAYS = {
   weight: 30,
 };
 export const HISTORY_DAYS = Math.max(...Object.values(WINDOW_DAYS));
-const TRACE_SPAN = 4 * HOUR;
+// A forecast stays the same for as long as its last reading is fresh.
+const TRACE_SPAN = LONGEST_RUN + SENSOR_GAP;
 
 /** @returns {Twin} */
 export const emptyTwin = () => ({

@@ -1,9 +1,10 @@
+import { ADULT_AGE } from '../members/cover.js';
 import { ALERT_KINDS } from '../vitals/alerts.js';
 import { reviewReadings } from '../vitals/episodes.js';
 import { VITAL_KINDS } from '../vitals/kinds.js';
-import { ADULT_AGE } from '../vitals/thresholds.js';
+import { isOutOfRange } from '../vitals/thresholds.js';
 import { withdrawReadings } from '../vitals/withdraw.js';
-import { between, dayNumber } from './days.js';
+import { between, dayNumber, isSummarised } from './days.js';
 import { glucoseForecast } from './forecast.js';
 import { glucoseMetrics } from './glucose.js';
 import { reviewSignals, signalsOf } from './signals.js';
@@ -25,20 +26,39 @@ function inUnitOf(readings, signal) {
 }
 
 /**
+ * The twin knows only each vital's last two readings. These are the times around which `takeBatch`
+ * needs more: where a batch lies before those two and holds a reading that is out of range.
+ *
+ * @returns {{ kind: string, from: number, to: number }[]}
+ */
+export function backfilledSpans(twin, readings) {
+  const known = knownReadings(twin);
+  return VITAL_KINDS.flatMap(kind => {
+    const newest = known.filter(reading => reading.kind === kind).pop()?.at ?? Infinity;
+    const own = readings.filter(reading => reading.kind === kind && isSummarised(reading));
+    if (!own.some(({ at }) => at < newest) || !own.some(isOutOfRange)) return [];
+    const times = own.map(({ at }) => at);
+    return { kind, from: Math.min(...times), to: Math.max(...times) };
+  });
+}
+
+/**
  * Takes in one batch: updates the twin, and runs the thresholds and the signals once.
  *
  * @param {object} input
  * @param {Twin} input.twin
- * @param {Reading[]} input.readings Only those newly stored, and changed step totals. With none,
+ * @param {Reading[]} input.readings Only those newly stored. With none,
  *   the signals are looked at again, as after a change of conditions.
+ * @param {Reading[]} [input.neighbours] Earlier readings in `backfilledSpans`, and two to each side.
  * @param {Alert[]} input.alerts The member's alerts within `ALERT_MEMORY`, without withdrawn ones.
  * @param {Context} context
  * @returns {{ twin: Twin, raised: Alert[], updated: Alert[] }}
  */
-export function takeBatch({ twin, readings, alerts }, context) {
+export function takeBatch({ twin, readings, neighbours = [], alerts }, context) {
   const { now, age } = context;
   const next = addReadings(twin, readings, context);
-  const known = knownReadings(twin);
+  const covered = new Set(neighbours.map(({ kind }) => kind));
+  const known = [...neighbours, ...knownReadings(twin).filter(({ kind }) => !covered.has(kind))];
   const usual = usualRanges(next, context);
   const fixed = reviewReadings({ readings, known, alerts, now, age, usual });
   const signals = signalsOf(next, context).map(signal => inUnitOf(readings, signal));

@@ -19,7 +19,7 @@ const GROUPS = [
     'cardiovascular',
     18,
     /^I(2[0-5]|48|6\d|7[03])/,
-    'coronary|angina|heart (attack|disease)|infarction|fibrillation|\\bstroke|تاجي|ذبحة|جلطة|سكتة|رجفان|(مرض|أمراض) القلب',
+    'coronary|angina|heart (attack|disease)|infarction|fibrillation|(?<!heat |sun )\\bstroke|تاجي|ذبحة|جلطة|سكتة|رجفان|(مرض|أمراض) القلب',
   ),
   group(
     'kidney',

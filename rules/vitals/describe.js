@@ -7,7 +7,9 @@ import { baseUnit, formatValue, shownIn } from './kinds.js';
 
 const isolated = (text, t) => (t('twin.direction') === 'rtl' ? leftToRight(text) : text);
 const withUnit = (text, unit, t) =>
-  t('twin.quantity', { number: isolated(text, t), unit: t(`twin.units.${unit}`) });
+  unit === '%'
+    ? isolated(`${text}%`, t)
+    : t('twin.quantity', { number: isolated(text, t), unit: t(`twin.units.${unit}`) });
 
 /** `185/95 mmHg`, from base-unit values. */
 export const describeValue = (values, unit, t) => withUnit(formatValue(values, unit), unit, t);

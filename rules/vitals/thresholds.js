@@ -1,6 +1,5 @@
 import { MINUTE } from '../common/calendar.js';
-
-export const ADULT_AGE = 18;
+import { ADULT_AGE } from '../members/cover.js';
 
 /** In base units. A low glucose is under 70 mg/dL, so that neither 70 nor 3.9 mmol/L is one. */
 export const LIMITS = {
@@ -120,3 +119,9 @@ export const THRESHOLD_RULES = [
     judge: ({ value }, _before, age) => (age >= ADULT_AGE && value < pulse.low ? 'warn' : IN_RANGE),
   },
 ];
+
+/** Whether any rule would take notice of an adult's reading. */
+export const isOutOfRange = reading =>
+  THRESHOLD_RULES.some(
+    rule => rule.vital === reading.kind && rule.judge(reading, [], ADULT_AGE) !== IN_RANGE,
+  );

@@ -8,7 +8,7 @@ import { IN_RANGE, THRESHOLD_RULES } from './thresholds.js';
 const ruleOf = alert => THRESHOLD_RULES.find(rule => rule.kind === alert.kind);
 
 /** Whether a threshold alert counted any of these readings, or was ended by one. */
-export function restsOn(alert, readings) {
+function restsOn(alert, readings) {
   const rule = ruleOf(alert);
   const within = ({ at }) => at >= alert.facts.since && at <= (alert.endedAt ?? alert.lastAt);
   return rule && readings.some(reading => seenBy(rule, reading) && within(reading));

@@ -44,7 +44,7 @@ export default [
   {
     method: 'POST',
     url: '/vitals',
-    summary: 'Add readings. Answers with the alerts that they raised, continued or ended.',
+    summary: 'Add readings. Answers with the alerts that they raised or continued.',
     access: ofMember(),
     bodyLimit: 3 * 1024 * 1024,
     body: joi.object({

@@ -1,10 +1,10 @@
 import { dateIn } from '@rafiq/rules/common/calendar';
 import { dayNumber } from '@rafiq/rules/twin/days';
 import { replaceDays } from '@rafiq/rules/twin/state';
-import { dropReadings, takeBatch } from '@rafiq/rules/twin/twin';
+import { backfilledSpans, dropReadings, takeBatch } from '@rafiq/rules/twin/twin';
 import { applied } from '@rafiq/rules/vitals/alerts';
 import { VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
-import { restsOn, spanToRecheck } from '@rafiq/rules/vitals/withdraw';
+import { spanToRecheck } from '@rafiq/rules/vitals/withdraw';
 import { alertsSince, presentAlert } from '../alerts/queries.js';
 import { storeAlerts } from '../alerts/service.js';
 import { settleGoals } from '../goals/service.js';
@@ -12,7 +12,9 @@ import {
   eraseReadings,
   hideReading,
   insertReadings,
+  keyOf,
   lockHealth,
+  readingsAround,
   readingsBetween,
 } from '../vitals/readings.js';
 import { addToRollups, clearRollups } from '../vitals/rollups.js';
@@ -41,16 +43,29 @@ async function without(ctx, record, readings) {
   return { ...record, twin: result.twin, alerts: applied(alerts, result) };
 }
 
+/** The readings already stored around new ones that came out of order and may form a run with them. */
+async function neighboursOf(db, memberId, twin, added) {
+  const neighbours = [];
+  for (const { kind, ...span } of backfilledSpans(twin, added)) {
+    const own = new Set(added.map(keyOf));
+    const around = await readingsAround(db, memberId, kind, span);
+    neighbours.push(around.filter(reading => !own.has(keyOf(reading))));
+  }
+  return neighbours.flat();
+}
+
 // A corrected reading withdraws its alert and may raise another under the same key.
 const identity = ({ key, raisedAt }) => `${key} ${raisedAt}`;
 
 /** What became of a member's alerts. The rules give a new object for each that they change. */
 function changesBetween(before, after) {
-  const [old, standing] = [before, after].map(alerts => new Set(alerts.map(identity)));
-  const untouched = new Set(before);
+  const old = new Map(before.map(alert => [identity(alert), alert]));
+  const was = alert => old.get(identity(alert));
+  const standing = new Set(after.map(identity));
   return {
-    raised: after.filter(alert => !old.has(identity(alert))),
-    updated: after.filter(alert => old.has(identity(alert)) && !untouched.has(alert)),
+    raised: after.filter(alert => !was(alert)),
+    updated: after.filter(alert => was(alert) && was(alert) !== alert),
+    continued: after.filter(alert => alert.facts.count > was(alert)?.facts.count),
     withdrawn: before.filter(alert => !standing.has(identity(alert))),
   };
 }
@@ -76,7 +91,8 @@ async function revise(ctx, member, { fresh = [], removed = [] }) {
 
   const added = await insertReadings(ctx.db, member.id, fresh);
   await addToRollups(ctx, member.id, added);
-  const result = takeBatch({ ...record, readings: added }, record.context);
+  const neighbours = await neighboursOf(ctx.db, member.id, record.twin, added);
+  const result = takeBatch({ ...record, readings: added, neighbours }, record.context);
   const alerts = applied(record.alerts, result);
   const heard = added.reduce(
     (last, { source, at }) => (source === 'device' ? Math.max(last, Math.min(at, now)) : last),
@@ -99,12 +115,13 @@ export async function takeReadings(ctx) {
   const removed = stale.filter(reading => !reading.deleted);
   const { added, changes } = await revise(ctx, member, { fresh, removed });
   ctx.audit('vitals.synced', { memberId: member.id, data: { stored: added.length } });
-  const continued = changes.updated.filter(alert => restsOn(alert, added));
   return {
     stored: added.length,
     duplicates: readings.length - added.length,
     rejected,
-    alerts: [...changes.raised, ...continued].map(alert => presentAlert(ctx, member.id, alert)),
+    alerts: [...changes.raised, ...changes.continued].map(alert =>
+      presentAlert(ctx, member.id, alert),
+    ),
   };
 }
 

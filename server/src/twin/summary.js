@@ -22,8 +22,9 @@ const table = (labels, widths, rows) => ({
 });
 
 function vitalBlocks({ t, say, date, units }, { kind, latest, usual, series: { items } }) {
-  const title = heading(t(`twin.vitals.${kind}`));
-  if (!items.length) return [title, { type: 'paragraph', text: say('noReadings'), muted: true }];
+  const title = t(`twin.vitals.${kind}`);
+  if (!items.length)
+    return [heading(title), { type: 'paragraph', text: say('noReadings'), muted: true }];
   const unit = units[kind];
   const over = (combine, name) => (name in items[0] ? combine(items.map(at => at[name])) : null);
   const [lowest, highest] = [Math.min, Math.max].map(pick => values => pick(...values));
@@ -53,12 +54,18 @@ function vitalBlocks({ t, say, date, units }, { kind, latest, usual, series: { i
         ];
   const average = { value: over(mean, 'mean'), value2: over(mean, 'mean2') };
   return [
-    title,
+    {
+      type: 'chart',
+      title,
+      series: lines.filter(Boolean),
+      band: usual && [shownIn(usual.low, unit), shownIn(usual.high, unit)],
+      formatX: at => date(at),
+    },
     {
       type: 'pairs',
-      across: 2,
+      across: 4,
       pairs: [
-        [say('latest'), `${describeValue(latest, unit, t)} · ${date(latest.takenAt)}`],
+        [`${say('latest')} · ${date(latest.takenAt)}`, describeValue(latest, unit, t)],
         [say('mean'), describeValue(average, unit, t)],
         [say('range'), describeRange(range, unit, t)],
         [
@@ -66,12 +73,6 @@ function vitalBlocks({ t, say, date, units }, { kind, latest, usual, series: { i
           usual ? describeRange(usual, unit, t) : say('learning'),
         ],
       ],
-    },
-    {
-      type: 'chart',
-      series: lines.filter(Boolean),
-      band: usual && [shownIn(usual.low, unit), shownIn(usual.high, unit)],
-      formatX: at => date(at),
     },
   ];
 }
@@ -115,7 +116,7 @@ function alertBlocks({ t, say, date, units }, alerts) {
     heading(say('alerts')),
     table(
       ['when', 'severity', 'seen', 'cause'].map(name => say(name)),
-      [3, 2, 7, 2],
+      [4, 2, 7, 3],
       rows,
     ),
     alerts.length > MOST_ALERTS && {
@@ -190,8 +191,8 @@ export async function summaryPdf(ctx) {
         ),
       ],
       alertBlocks(writer, alerts),
-      glucose && sensorBlocks(writer, glucose),
       vitals.map(vital => vitalBlocks(writer, vital)),
+      glucose && sensorBlocks(writer, glucose),
     ],
   });
 }

@@ -1,3 +1,4 @@
+import { DAY } from '@rafiq/rules/common/calendar';
 import { timedId, timeOfId } from '@rafiq/rules/vitals/ids';
 import { baseUnit, VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
 import { sql } from 'kysely';
@@ -5,6 +6,8 @@ import { anyOf, lock } from '../core/db/sql.js';
 
 // A reading is what was measured and when: that is its key, so a repeat is never stored twice. Only
 // an id that the phone sent is stored and indexed. The others are worked out from the key.
+
+const NEAR = 60 * DAY;
 
 /** Makes the writes to one member's health record take turns. Take it before any of their rows. */
 export const lockHealth = (db, memberId) => lock(db, `health ${memberId}`);
@@ -44,6 +47,27 @@ export async function readingsBetween(db, memberId, kind, { from, to }) {
     .orderBy('takenAt')
     .execute();
   return rows.map(readingOf);
+}
+
+/** The same with two more to each side, as the threshold rules see them: a pulse only at rest. */
+export async function readingsAround(db, memberId, kind, { from, to }) {
+  const seen = selectReadings(db, memberId)
+    .where('kind', '=', kind)
+    .where('resting', '=', kind === 'hr');
+  const during = (start, end) =>
+    seen.where('takenAt', '>=', new Date(start)).where('takenAt', '<=', new Date(end));
+  const rows = await Promise.all([
+    during(from - NEAR, from - 1)
+      .orderBy('takenAt', 'desc')
+      .limit(2)
+      .execute(),
+    during(from, to).execute(),
+    during(to + 1, to + NEAR)
+      .orderBy('takenAt')
+      .limit(2)
+      .execute(),
+  ]);
+  return rows.flat().map(readingOf);
 }
 
 /** The stored readings whose `id` or `externalId` is one of these. */
