@@ -18,6 +18,13 @@ export const cashClaimSchema = joi.object({
   preApprovalId: field.id().empty(''),
 });
 
+/** A form's files. The server reads them from the upload instead. */
+export const receiptsField = () =>
+  joi.array().custom(files => {
+    if (!files.length) throw new Problem('receiptRequired');
+    return files;
+  });
+
 export const replySchema = joi.object({ note: field.optionalText(1000) });
 
 export const appealSchema = joi.object({ text: field.text(2000).required() });

@@ -1,4 +1,3 @@
-import { checklistFor } from '@rafiq/rules/claims/filing';
 import { payout } from '@rafiq/rules/claims/payout';
 import { toMajor } from '@rafiq/rules/common/money';
 import { sql } from 'kysely';
@@ -47,7 +46,6 @@ function withPending(benefit, undecided) {
     ...presentBenefit(benefit),
     pending: toMajor(Math.min(pending, benefit.remaining), benefit.currency),
     pendingClaims: own.length,
-    documents: checklistFor(benefit),
   };
 }
 

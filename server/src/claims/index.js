@@ -34,6 +34,7 @@ const settings = {
 async function home({ db, member }) {
   const { rows } = await sql`
     select count(*) as open, count(*) filter (where status = 'info_needed') as waiting_for_member,
+      (array_agg(id order by asked_at) filter (where status = 'info_needed'))[1] as longest_waiting,
       exists (select from claims where member_id = ${member.id}) as any
     from claims where member_id = ${member.id} and is_open
   `.execute(db);

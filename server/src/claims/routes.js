@@ -46,6 +46,15 @@ const STAGES = {
   closed: sql`not is_open`,
 };
 
+const statusList = field
+  .text()
+  .custom(text => {
+    const statuses = text.split(',');
+    if (statuses.every(status => STATUSES.includes(status))) return statuses;
+    throw new Problem('notAChoice', { choices: STATUSES.join(', ') });
+  })
+  .description('One status, or several with commas between');
+
 async function listClaims(ctx) {
   const { db, query, memberIds } = ctx;
   const { type, status, stage, q, detail } = query;
@@ -90,7 +99,7 @@ export default [
     query: listQuery({
       memberId: field.id(),
       type: field.oneOf(['cash', 'provider']),
-      status: joi.array().items(field.oneOf(STATUSES)).single().max(STATUSES.length),
+      status: statusList,
       stage: field
         .oneOf(Object.keys(STAGES))
         .description('Open: a decision or money is still to come'),
