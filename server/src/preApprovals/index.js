@@ -1,0 +1,17 @@
+import { joi } from '@rafiq/rules/common/schema';
+import hooks from './hooks.js';
+import routes from './routes.js';
+import staffRoutes from './staffRoutes.js';
+import sweeps from './sweeps.js';
+import texts from './texts.js';
+
+const whole = (usual, max) => joi.number().integer().min(1).max(max).default(usual);
+
+const settings = {
+  PRE_APPROVAL_ANSWER_MINUTES: whole(60, 20_160),
+  PRE_APPROVAL_VALID_DAYS: whole(30, 366),
+  PRE_APPROVAL_REMINDER_DAYS: whole(3, 60),
+  PRE_APPROVAL_INFO_DAYS: whole(14, 180),
+};
+
+export default { routes: [...routes, ...staffRoutes], settings, sweeps, hooks, texts: [texts] };
