@@ -50,10 +50,11 @@ export const nextFreeWindow = (from, hours, isFull) =>
 
 /** As soon as possible: from now or the next opening, until the end of the first window with room. */
 export function soonestWindow(now, hours, isFull) {
-  const inTime = ({ end }) => end - now >= LEAST_LEFT;
-  const place = firstWindow(now, hours, window => inTime(window) && !isFull(window));
-  const opening = firstWindow(now, hours, () => true).start;
-  return { start: opening > now ? opening : now, end: place.end };
+  const from = new Date(+now + LEAST_LEFT);
+  const { end } = firstWindow(from, hours, window => !isFull(window));
+  const opening = firstWindow(from, hours, () => true).start;
+  const isOpen = opening <= from && firstWindow(now, hours, () => true).start <= now;
+  return { start: isOpen ? now : opening, end };
 }
 
 function windowAt(instant, now, hours) {

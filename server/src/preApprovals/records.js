@@ -19,7 +19,7 @@ export const notifyAbout = (ctx, { id, userId, memberId, reference }, kind) =>
   ctx.notify({
     userId,
     memberId,
-    topic: 'preApprovals',
+    topic: 'approvals',
     kind: `preApproval.${kind}`,
     params: { reference },
     link: `rafiq://pre-approvals/${id}?memberId=${memberId}`,
