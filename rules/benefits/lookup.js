@@ -1,43 +1,17 @@
-import { foldSearch } from '../common/input.js';
+import { formsOf, keywordsOf, slipBetween, wordsOf } from '../words/words.js';
 import KINDS from './vocabulary.js';
 
 const MAX_WORDS = 60;
-const ARABIC_PREFIX = /^[وف]?(?:[بك]?ال|لل|[بل])?/;
-const ARABIC_SUFFIX = /(?:ي|ها|هم|نا|ك|ه)$/;
 const FILLER = new Set(
-  foldSearch(
-    `and for the with per my of is do in to care treatment service services medical health cover
-    benefit benefits limit other general annual test tests علاج العلاج خدمات الخدمات حالات طبي الطبي
-    طبية الطبية رعاية الرعاية في من على عن هل حد الحد تغطية التغطية`,
-  ).split(' '),
+  keywordsOf(`per care treatment service services medical health cover benefit benefits limit general
+    annual test tests علاج خدمات حالات طبي طبية رعاية حد تغطية`),
 );
 
-const wordsOf = text => (foldSearch(text).match(/[\p{L}\p{N}]+/gu) ?? []).slice(0, MAX_WORDS);
+const formsIn = text => wordsOf(text).slice(0, MAX_WORDS).map(formsOf);
 
-/** A word as written, and without its English plural or its Arabic article and possessive. */
-function formsOf(word) {
-  const stems = [word, word.replace(/^و/, ''), word.replace(ARABIC_PREFIX, '')];
-  const forms = stems.flatMap(stem => [
-    stem,
-    stem.replace(/s$/, ''),
-    stem.replace(ARABIC_SUFFIX, ''),
-    stem.replace(/ت(?:ي|ها|هم|نا|ك|ه)$/, 'ه'),
-  ]);
-  return new Set([word, ...forms.filter(form => form.length > 2)]);
-}
-
-/** Whether one letter was added, dropped, changed or swapped with its neighbour. */
-function isOneSlip(typed, word) {
-  let at = 0;
-  while (at < word.length && typed[at] === word[at]) at += 1;
-  const [a, b] = [typed.slice(at), word.slice(at)];
-  const swapped = a[0] === b[1] && a[1] === b[0] && a.slice(2) === b.slice(2);
-  return swapped || a.slice(1) === b || a === b.slice(1) || a.slice(1) === b.slice(1);
-}
-
-const isWord = (forms, word) => forms.has(word);
+const isWord = (forms, word) => forms.includes(word);
 // Shorter words lie too close to others: "filling" is one slip from "filing".
-const isMistyped = (forms, word) => word.length >= 8 && [...forms].some(f => isOneSlip(f, word));
+const isMistyped = (forms, word) => word.length >= 8 && forms.some(form => slipBetween(form, word));
 
 const PHRASES = Object.entries(KINDS)
   .flatMap(([kind, { words }]) => words.split(',').map(text => ({ kind, words: wordsOf(text) })))
@@ -45,7 +19,7 @@ const PHRASES = Object.entries(KINDS)
 
 /** The kinds of care that a text names. A longer phrase uses up its words before a shorter one. */
 function kindsIn(text, tests = [isWord]) {
-  const free = wordsOf(text).map(formsOf);
+  const free = formsIn(text);
   const kinds = new Set();
   for (const matches of tests) {
     for (const { kind, words } of PHRASES) {
@@ -75,7 +49,7 @@ function kindsNamed(name) {
 }
 
 const namesOf = (benefit, field) => [benefit[field], benefit[`${field}Ar`]].filter(Boolean);
-const ownWords = name => wordsOf(name).filter(word => !FILLER.has(word));
+const ownWords = name => keywordsOf(name).filter(word => !FILLER.has(word));
 
 function ofKind(entries, kind) {
   const found = ['name', 'category']
@@ -89,8 +63,8 @@ function ofKind(entries, kind) {
  * miss, because a member may act on the answer.
  */
 export function findBenefits(benefits, text) {
-  const asked = wordsOf(text).map(formsOf);
-  const isAsked = word => asked.some(forms => [...formsOf(word)].some(form => forms.has(form)));
+  const asked = formsIn(text);
+  const isAsked = word => asked.some(forms => formsOf(word).some(form => forms.includes(form)));
   const entries = benefits.map(benefit => {
     const names = namesOf(benefit, 'name').map(ownWords);
     const kinds = field => namesOf(benefit, field).flatMap(kindsNamed);

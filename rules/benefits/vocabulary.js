@@ -7,7 +7,8 @@
 export default {
   dental: {
     words: `dental, dentist, dentistry, tooth, teeth, toothache, molar, filling, cavity, root canal,
-      gum, scaling, أسنان, سنون, سنان, ضرس, ضروس, أضراس, حشوة, حشوات, سحب عصب, لثة, تسوس`,
+      gum, scaling, crown, wisdom tooth, denture, تلبيسة, سني,
+      أسنان, سنون, سنان, ضرس, ضروس, أضراس, حشوة, حشوات, سحب عصب, لثة, تسوس`,
   },
   orthodontic: {
     words: 'orthodontic, orthodontist, braces, aligner, تقويم, تقويم الأسنان, تقويم أسنان',
@@ -15,7 +16,8 @@ export default {
   },
   optical: {
     words: `optical, optician, glasses, eyeglasses, spectacles, lens, lenses, frames, eye test,
-      eye exam, vision, eyesight, نظارة, نظارات, عدسة, عدسات, كشمة, بصريات, فحص نظر, فحص النظر`,
+      eye exam, contacts, optometrist, نظري,
+      vision, eyesight, نظارة, نظارات, عدسة, عدسات, كشمة, بصريات, فحص نظر, فحص النظر`,
   },
   scan: {
     words: `mri, ct, cat scan, pet scan, scan, magnetic resonance, رنين, مغناطيسي, مقطعية,
@@ -28,7 +30,8 @@ export default {
   },
   laboratory: {
     words: `laboratory, lab, blood test, urine test, blood work, bloodwork, pathology, biopsy, cbc,
-      hba1c, تحليل, تحاليل, مختبر, مخبرية, فحص دم, فحص الدم, فحوصات, خزعة`,
+      hba1c, vitamin d test, تحليل فيتامين, تحليل فيتامينات,
+      تحليل, تحاليل, مختبر, مخبرية, فحص دم, فحص الدم, فحوصات, خزعة`,
   },
   physiotherapy: {
     words: `physiotherapy, physio, physiotherapist, physical therapy, rehab, rehabilitation,
@@ -36,10 +39,12 @@ export default {
   },
   medicine: {
     words: `pharmacy, medicine, medication, drug, prescription, prescribed, pill, tablet, antibiotic,
+      meds, دواي,
       insulin, inhaler, دواء, دوا, أدوية, صيدلية, وصفة, روشتة, حبوب, مضاد حيوي, انسولين, بخاخ`,
   },
   consultation: {
-    words: `consultation, doctor, gp, physician, specialist, clinic visit, استشارة, كشف, كشفية,
+    words: `consultation, doctor, gp, physician, specialist, clinic visit, checkup, معاينة, أطباء,
+      استشارة, كشف, كشفية,
       طبيب, دكتور, دختر, أخصائي, استشاري`,
     within: 'outpatient',
     general: true,
@@ -52,11 +57,13 @@ export default {
   },
   inpatient: {
     words: `inpatient, in patient, hospital stay, hospitalisation, hospitalization, admission,
+      overnight, تنومت, أتنوم,
       admitted, icu, intensive care, تنويم, ترقيد, رقود, عناية مركزة, العناية المركزة`,
   },
   hospital: { words: 'hospital, مستشفى, سبيتار', within: 'inpatient', general: true },
   maternity: {
-    words: `maternity, pregnancy, pregnant, birth, childbirth, antenatal, prenatal, caesarean,
+    words: `maternity, pregnancy, pregnant, having a baby, توليد,
+      birth, childbirth, antenatal, prenatal, caesarean,
       cesarean, c section, أمومة, الحمل, متابعة حمل, حامل, ولادة, قيصرية, نفاس`,
   },
   emergency: { words: 'emergency, er, casualty, accident, طوارئ, طواري, طارئة, حادث' },
@@ -74,9 +81,18 @@ export default {
   cancer: { words: 'cancer, oncology, chemotherapy, chemo, radiotherapy, سرطان, أورام, كيماوي' },
   cosmetic: {
     words:
-      'cosmetic, plastic surgery, whitening, veneer, botox, filler, تجميل, تجميلية, تبييض, فينير, بوتوكس, فيلر',
+      `cosmetic, hair transplant, nose job, laser hair, liposuction, sunglasses, زراعة شعر,
+      إزالة شعر, شفط دهون, نظارة شمسية,
+      plastic surgery, whitening, veneer, botox, filler, تجميل, تجميلية, تبييض, فينير, بوتوكس, فيلر`,
     exclusive: true,
   },
+  implant: { words: 'implant, زراعة أسنان, زراعة الأسنان, زرعة', exclusive: true },
+  transplant: { words: 'transplant, زراعة كلى, زراعة كبد, زراعة أعضاء', exclusive: true },
+  bariatric: {
+    words: `bariatric, gastric sleeve, gastric bypass, weight loss, تكميم, تحويل مسار, تخسيس`,
+    exclusive: true,
+  },
+  supplement: { words: 'supplement, vitamins, مكملات, فيتامينات', exclusive: true },
   refractive: { words: 'lasik, laser eye, ليزك, تصحيح النظر, تصحيح نظر', exclusive: true },
   fertility: {
     words: 'ivf, fertility, infertility, أطفال الأنابيب, أطفال أنابيب, عقم, حقن مجهري',

@@ -4,9 +4,9 @@ import { timelinesOf } from '../core/timeline.js';
 export const NOT_HELD = { heldBy: null, heldAt: null, heldUntil: null };
 
 /** Puts a change in the request's history and the audit trail, and on the member's phone. */
-export function announce(ctx, { id, userId, memberId, status, outcome }, event, data) {
+export function announce(ctx, { id, userId, aboutId, status, outcome }, event, data) {
   ctx.timeline(id, event, data);
-  ctx.audit(`callback.${event}`, { subjectId: id, memberId, data: { status, outcome } });
+  ctx.audit(`callback.${event}`, { subjectId: id, memberId: aboutId, data: { status, outcome } });
   ctx.emit(userId, 'callback.updated', { id, status, outcome });
 }
 
@@ -34,10 +34,11 @@ export async function change(ctx, callback, changes, event, data) {
 }
 
 export function presentCallback({ now, actor }, callback) {
-  const { heldBy, heldAt: _heldAt, remindAt: _remindAt, firstCall, urgent, ...shown } = callback;
+  const { aboutId, heldBy, heldAt: _heldAt, remindAt: _remindAt, firstCall, urgent, ...shown } = callback;
   const stage = callbackStage(callback, now);
   return {
     ...shown,
+    memberId: aboutId,
     stage,
     missed: callback.missed || stage === 'missed',
     attemptsLeft: MAX_ATTEMPTS - callback.attempts,

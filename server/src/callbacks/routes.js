@@ -6,7 +6,7 @@ import { offeredWindows } from './schedule.js';
 import { cancelCallback, moveCallback, requestCallback } from './service.js';
 
 // A call is the user's own, whomever it is about, so it needs no dependent's consent.
-const ownCallback = ofRecord('callbacks', { consentFree: true });
+const ownCallback = ofRecord('callbacks');
 
 export default [
   {

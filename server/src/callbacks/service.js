@@ -32,7 +32,7 @@ async function recordOf({ db }, { userId, topic, recordId }) {
   return record;
 }
 
-const openRequest = ({ db }, { userId, topic, recordId, memberId }) =>
+const openRequest = ({ db }, { userId, topic, recordId, aboutId }) =>
   db
     .selectFrom('callbacks')
     .selectAll()
@@ -41,7 +41,7 @@ const openRequest = ({ db }, { userId, topic, recordId, memberId }) =>
     .where('status', '=', 'open')
     .where('recordId', 'is not distinct from', recordId)
     .$if(!recordId && teamOf(topic) === 'care', select =>
-      select.where('memberId', 'is not distinct from', memberId),
+      select.where('aboutId', 'is not distinct from', aboutId),
     )
     .executeTakeFirst();
 
@@ -55,7 +55,7 @@ export async function requestCallback(ctx, { id = randomUUID(), userId, topic, .
     userId,
     topic,
     recordId: record?.id ?? null,
-    memberId: record?.memberId ?? wish.memberId ?? null,
+    aboutId: record?.memberId ?? wish.memberId ?? null,
   };
   await lock(ctx.db, `callbacks of ${userId}`);
   const open = await openRequest(ctx, about);

@@ -24,7 +24,7 @@ async function briefing(ctx, callback) {
   return {
     ...detail,
     caller: named(family.find(({ relation }) => relation === 'self')),
-    about: named(family.find(({ id }) => id === callback.memberId)),
+    about: named(family.find(({ id }) => id === callback.aboutId)),
   };
 }
 

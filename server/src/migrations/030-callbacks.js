@@ -5,7 +5,7 @@ export const up = script(`
     id uuid primary key,
     reference text not null unique,
     user_id uuid not null references users,
-    member_id uuid references members,
+    about_id uuid references members,
     topic text not null,
     team text not null,
     record_id uuid,

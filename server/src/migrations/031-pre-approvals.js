@@ -5,7 +5,6 @@ export const up = script(`
     id uuid primary key,
     reference text not null unique,
     member_id uuid not null references members,
-    user_id uuid not null references users,
     cover_id uuid not null references covers,
     provider_name text not null,
     provider_name_ar text,

@@ -67,8 +67,8 @@ async function claimChanged(ctx, claim, before) {
     drawn = drawnFrom(preApproval, claim);
     await moveUse(ctx, preApproval, claim, drawn, 1);
   } else {
-    const { id, userId, memberId, status } = preApproval;
-    ctx.emit(userId, 'preApproval.updated', { id, memberId, status });
+    const { id, memberId, status } = preApproval;
+    ctx.emit(claim.userId, 'preApproval.updated', { id, memberId, status });
   }
   await ctx.db
     .insertInto('preApprovalClaims')

@@ -1,5 +1,7 @@
 import { joi } from '@rafiq/rules/common/schema';
+import seed from './demo.js';
 import hooks from './hooks.js';
+import report from './report.js';
 import routes from './routes.js';
 import staffRoutes from './staffRoutes.js';
 import sweeps from './sweeps.js';
@@ -14,4 +16,4 @@ const settings = {
   PRE_APPROVAL_INFO_DAYS: whole(14, 180),
 };
 
-export default { routes: [...routes, ...staffRoutes], settings, sweeps, hooks, texts: [texts] };
+export default { routes: [...routes, ...staffRoutes, report], demo: { order: 30, seed }, settings, sweeps, hooks, texts: [texts] };

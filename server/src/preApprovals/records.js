@@ -1,8 +1,12 @@
 import { isUsedUp } from '@rafiq/rules/preApprovals/lines';
 import { statusOn } from '@rafiq/rules/preApprovals/state';
+import { sql } from 'kysely';
 import { json } from '../core/db/sql.js';
 
 export const NOT_WAITING = { waitingSince: null, infoRequest: null };
+
+/** The user whose family the member is in today. */
+export const OWNER = sql`(select user_id from members where id = pre_approvals.member_id)`.as('userId');
 
 export const selectPreApprovals = db => db.selectFrom('preApprovals').selectAll();
 
@@ -35,6 +39,7 @@ export const update = (ctx, { id }, { lines, ...changes }) =>
     })
     .where('id', '=', id)
     .returningAll()
+    .returning(OWNER)
     .executeTakeFirstOrThrow();
 
 /** Stores a step and, unless it is `quiet`, notifies the member under the event's name. */

@@ -11,7 +11,7 @@ import { json } from '../core/db/sql.js';
 import { badField, badFields, conflict } from '../core/errors.js';
 import { nextReference } from '../core/reference.js';
 import { coversOf } from '../members/queries.js';
-import { announce, change, NOT_WAITING, notifyAbout } from './records.js';
+import { announce, change, NOT_WAITING, notifyAbout, OWNER } from './records.js';
 
 const answerDue = ({ now, config }) => new Date(+now + config.preApprovalAnswerMinutes * MINUTE);
 
@@ -64,7 +64,6 @@ export async function createPreApproval(ctx, request) {
       id,
       reference: nextReference('PA'),
       memberId: member.id,
-      userId: member.userId,
       coverId: cover.id,
       providerName,
       providerNameAr,
@@ -75,6 +74,7 @@ export async function createPreApproval(ctx, request) {
       updatedAt: ctx.now,
     })
     .returningAll()
+    .returning(OWNER)
     .executeTakeFirstOrThrow();
   announce(ctx, preApproval, 'received');
   notifyAbout(ctx, preApproval, 'received');
