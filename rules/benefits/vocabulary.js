@@ -80,8 +80,7 @@ export default {
   dialysis: { words: 'dialysis, غسيل كلى, غسيل الكلى, غسيل كلوي, الغسيل الكلوي' },
   cancer: { words: 'cancer, oncology, chemotherapy, chemo, radiotherapy, سرطان, أورام, كيماوي' },
   cosmetic: {
-    words:
-      `cosmetic, hair transplant, nose job, laser hair, liposuction, sunglasses, زراعة شعر,
+    words: `cosmetic, hair transplant, nose job, laser hair, liposuction, sunglasses, زراعة شعر,
       إزالة شعر, شفط دهون, نظارة شمسية,
       plastic surgery, whitening, veneer, botox, filler, تجميل, تجميلية, تبييض, فينير, بوتوكس, فيلر`,
     exclusive: true,

@@ -75,7 +75,7 @@ function windowAt(instant, now, hours) {
 export function chooseWindow({ preferredAt, requestedAt }, now, hours, isFull) {
   if (!preferredAt) return { ...soonestWindow(now, hours, isFull), asap: true };
   const queued = requestedAt && now - requestedAt > QUEUED_AFTER;
-  if (!queued && preferredAt < now) throw new Problem('callbackPast');
+  if (!queued && preferredAt < Math.min(now, requestedAt ?? now)) throw new Problem('callbackPast');
   const wanted = windowAt(preferredAt, now, hours);
   const gone = queued && wanted.end - now < LEAST_LEFT;
   if (!gone && !isFull(wanted)) return wanted;

@@ -29,7 +29,8 @@ test('Thursday night waits out the weekend and the holiday after it', () => {
 });
 
 test('a phone in another zone is judged by the insurer’s day, not its own', () => {
-  const choose = at => chooseWindow({ preferredAt: new Date(at) }, riyadh('04T09:00'), HOURS, roomy);
+  const choose = at =>
+    chooseWindow({ preferredAt: new Date(at) }, riyadh('04T09:00'), HOURS, roomy);
   // Friday on Kiritimati is still Thursday in Riyadh, and Thursday in Los Angeles already Friday.
   assert.deepEqual(choose('2026-03-06T05:10:00+14:00'), span('05T18:00', '05T18:30'));
   assert.throws(() => choose('2026-03-05T22:00:00-08:00'), { code: 'callbackClosedDay' });
@@ -49,11 +50,18 @@ test('a request that waited offline gets the next free window, and says what it 
     ...span('02T13:00', '02T13:30'),
     movedFrom: riyadh('02T11:00'),
   });
-  assert.deepEqual(chooseWindow(wish, riyadh('02T11:05'), HOURS, isFull), span('02T11:00', '02T11:30'));
+  assert.deepEqual(
+    chooseWindow(wish, riyadh('02T11:05'), HOURS, isFull),
+    span('02T11:00', '02T11:30'),
+  );
 });
 
 test('every offered window can be booked, and no promise falls on a full window or a closed day', () => {
-  const instants = fc.date({ min: new Date('2026-01-01'), max: new Date('2027-01-01'), noInvalidDate: true });
+  const instants = fc.date({
+    min: new Date('2026-01-01'),
+    max: new Date('2027-01-01'),
+    noInvalidDate: true,
+  });
   const zones = fc.constantFrom('Asia/Riyadh', 'Asia/Kathmandu', 'Europe/London');
   fc.assert(
     fc.property(instants, zones, fc.integer({ min: 2, max: 5 }), (now, timeZone, every) => {

@@ -23,7 +23,10 @@ test('a decision finds its services however they are spelt, and keeps a reason o
   );
   assert.deepEqual(
     lines.map(({ approvedQty, reason }) => [approvedQty, reason]),
-    [[10, null], [6, 'quantity_reduced']],
+    [
+      [10, null],
+      [6, 'quantity_reduced'],
+    ],
   );
 });
 
@@ -39,17 +42,28 @@ test('a claim that names no service uses one of the only service that it can mea
 test('the last valid day counts, and a cancellation ends cover from its own day', () => {
   const validity = { validFrom: '2026-03-02', validTo: '2026-03-04' };
   const days = ['2026-03-01', '2026-03-02', '2026-03-04', '2026-03-05'];
-  assert.deepEqual(days.map(day => daysLeft(validity, day)), [3, 3, 1, 0]);
-  assert.deepEqual(days.map(day => coversDate(validity, day)), [false, true, true, false]);
+  assert.deepEqual(
+    days.map(day => daysLeft(validity, day)),
+    [3, 3, 1, 0],
+  );
+  assert.deepEqual(
+    days.map(day => coversDate(validity, day)),
+    [false, true, true, false],
+  );
   const cancelled = { ...validity, cancelledOn: '2026-03-04' };
-  assert.deepEqual(days.map(day => coversDate(cancelled, day)), [false, true, false, false]);
+  assert.deepEqual(
+    days.map(day => coversDate(cancelled, day)),
+    [false, true, false, false],
+  );
 });
 
 test('the insurer’s part of any lines never exceeds what remains of their benefit', () => {
   const priced = fc.record({ qty: fc.integer({ min: 1, max: 10 }), unitPrice: fc.nat(500_000) });
   fc.assert(
     fc.property(fc.array(priced), fc.nat(2_000_000), fc.nat(100), (items, remaining, copayPct) => {
-      const lines = items.map(({ qty, unitPrice }) => line('x', qty, { unitPrice, benefitId: 'b' }));
+      const lines = items.map(({ qty, unitPrice }) =>
+        line('x', qty, { unitPrice, benefitId: 'b' }),
+      );
       const shares = expectedShares(lines, [{ id: 'b', currency: 'SAR', remaining, copayPct }]);
       const paid = shares.reduce((sum, { cost, share }) => sum + cost - share, 0);
       assert.ok(paid <= remaining);

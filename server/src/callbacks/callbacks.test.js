@@ -25,7 +25,12 @@ const book = (family, more) => family.post('/callbacks', wish(family, more));
 const next = (agent = staff) => agent.request('POST', '/staff/callbacks/next', {});
 const noAnswer = ({ id }) => staff.post(`/staff/callbacks/${id}/attempts`, { result: 'no_answer' });
 async function notified({ userId }, db = server.db) {
-  const rows = await db.selectFrom('notifications').select('kind').where('userId', '=', userId).orderBy('seq').execute();
+  const rows = await db
+    .selectFrom('notifications')
+    .select('kind')
+    .where('userId', '=', userId)
+    .orderBy('seq')
+    .execute();
   return rows.map(({ kind }) => kind).filter(kind => kind.startsWith('callback.'));
 }
 
@@ -34,7 +39,11 @@ test('a booked call is reminded once, taken, made and closed, and the phone hear
   const family = await server.family();
   const socket = await server.socket(family);
   const local = `\u202d٠${family.phone.slice(4)}\u202c`;
-  const booked = await book(family, { phone: local, preferredAt: riyadh('02T14:10'), language: 'en' });
+  const booked = await book(family, {
+    phone: local,
+    preferredAt: riyadh('02T14:10'),
+    language: 'en',
+  });
   assert.deepEqual(
     [booked.status, booked.phone, booked.identityCheck, booked.windowStart, booked.windowEnd],
     ['open', family.phone, false, riyadh('02T14:00'), riyadh('02T14:30')],
@@ -52,7 +61,10 @@ test('a booked call is reminded once, taken, made and closed, and the phone hear
   await staff.post(`/staff/callbacks/${booked.id}/status`, { status: 'closed' });
   const [closed] = (await family.get('/callbacks')).items;
   assert.deepEqual([closed.status, closed.outcome], ['closed', 'resolved']);
-  assert.deepEqual(closed.timeline.map(({ event }) => event), ['booked', 'taken', 'called', 'resolved']);
+  assert.deepEqual(
+    closed.timeline.map(({ event }) => event),
+    ['booked', 'taken', 'called', 'resolved'],
+  );
 });
 
 test('bad times, numbers and records each get their own error, and nothing is booked', async () => {
@@ -85,7 +97,10 @@ test('a full window is neither offered nor given, until a move or a cancellation
   const first = await book(family, { topic: 'cover', preferredAt });
   const second = await book(family, { topic: 'bank', preferredAt });
   assert.equal(await isOffered(), false);
-  assert.equal((await family.request('POST', '/callbacks', wish(family, { preferredAt }))).status, 409);
+  assert.equal(
+    (await family.request('POST', '/callbacks', wish(family, { preferredAt }))).status,
+    409,
+  );
   await family.post(`/callbacks/${first.id}/move`, { preferredAt });
   await family.post(`/callbacks/${first.id}/move`, { preferredAt: riyadh('03T12:00') });
   await book(family, { preferredAt });
@@ -107,7 +122,10 @@ test('asking again gives the open request and keeps the new words; strangers see
   assert.deepEqual([first.recordReference, first.memberId], [reference, family.son.id]);
   const again = await book(family, { ...about, note: 'I am at the desk' });
   assert.deepEqual([again.id, again.alreadyOpen], [first.id, true]);
-  assert.equal((await staff.get(`/staff/callbacks/${first.id}`)).timeline[1].note, 'I am at the desk');
+  assert.equal(
+    (await staff.get(`/staff/callbacks/${first.id}`)).timeline[1].note,
+    'I am at the desk',
+  );
   assert.equal((await stranger.request('POST', '/callbacks', wish(stranger, about))).status, 404);
   assert.equal((await stranger.request('GET', `/callbacks/${first.id}`)).status, 404);
   assert.equal((await family.post(`/callbacks/${first.id}/cancel`)).status, 'closed');
@@ -120,7 +138,10 @@ test('no answer books two retries, across the weekend and the holiday, then clos
   assert.equal((await noAnswer(booked)).windowStart, riyadh('09T08:00'));
   await advanceTo('09T08:05');
   const second = await noAnswer(booked);
-  assert.deepEqual([second.status, second.stage, second.windowStart], ['open', 'retry', riyadh('09T09:00')]);
+  assert.deepEqual(
+    [second.status, second.stage, second.windowStart],
+    ['open', 'retry', riyadh('09T09:00')],
+  );
   await advanceTo('09T09:05');
   const third = await noAnswer(booked);
   assert.deepEqual([third.status, third.outcome], ['closed', 'unreachable']);
@@ -134,7 +155,9 @@ test('no answer books two retries, across the weekend and the holiday, then clos
 test('the queue puts care first, then a missed window; an abandoned request goes back', async () => {
   setClock('02T10:00');
   const family = await server.family();
-  const [support, other, care] = await Promise.all(['support', 'support', 'care'].map(role => server.staffWith(role)));
+  const [support, other, care] = await Promise.all(
+    ['support', 'support', 'care'].map(role => server.staffWith(role)),
+  );
   const missed = await book(family, { topic: 'cover', phone: '+44 20 7946 0958' });
   const later = await book(family, { topic: 'bank', preferredAt: riyadh('02T10:30') });
   await advanceTo('02T10:31');
@@ -149,7 +172,10 @@ test('the queue puts care first, then a missed window; an abandoned request goes
   const { body: taken } = await next(support);
   assert.deepEqual([taken.id, taken.missed, taken.identityCheck], [missed.id, true, true]);
   const called = { status: 'called' };
-  assert.equal((await other.request('POST', `/staff/callbacks/${missed.id}/status`, called)).status, 409);
+  assert.equal(
+    (await other.request('POST', `/staff/callbacks/${missed.id}/status`, called)).status,
+    409,
+  );
   await server.advance(20);
   assert.equal((await next(other)).body.id, missed.id);
 });
@@ -159,7 +185,11 @@ test('the care team calls at any hour, and a request that synced late gets a new
   const family = await server.family();
   const urgent = await book(family, { topic: 'urgent_call' });
   assert.equal(Date.parse(urgent.windowEnd) - Date.parse(urgent.windowStart), 15 * MINUTE);
-  const late = { id: randomUUID(), preferredAt: riyadh('05T16:00'), requestedAt: riyadh('05T12:00') };
+  const late = {
+    id: randomUUID(),
+    preferredAt: riyadh('05T16:00'),
+    requestedAt: riyadh('05T12:00'),
+  };
   const synced = await book(family, late);
   assert.deepEqual([synced.movedFrom, synced.windowStart], [late.preferredAt, riyadh('09T08:00')]);
   assert.equal((await book(family, late)).reference, synced.reference);
@@ -205,34 +235,42 @@ test('20 taps make one request, and of 20 agents one gets it', needsPostgres, as
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, ...Array(19).fill(409)]);
 });
 
-test('reminders and deadlines outlive a restart, and two processes send each once', needsPostgres, async t => {
-  const env = { ...ENV, DATABASE_URL: await createDatabase() };
-  const first = await startTestServer({ now: riyadh('05T19:00'), env });
-  const family = await first.family();
-  await book(family, { preferredAt: riyadh('09T09:00') });
-  const request = { memberId: family.child.id, providerName: 'Clinic', lines: [{ service: 'MRI', requestedQty: 1 }] };
-  await first.staff.post('/staff/pre-approvals', request);
-  const { id } = await first.staff.post('/staff/pre-approvals', request);
-  await first.staff.post(`/staff/pre-approvals/${id}/decision`, {
-    lines: [{ service: 'MRI', approvedQty: 1 }],
-    validTo: '2026-03-11',
-  });
-  await first.close();
+test(
+  'reminders and deadlines outlive a restart, and two processes send each once',
+  needsPostgres,
+  async t => {
+    const env = { ...ENV, DATABASE_URL: await createDatabase() };
+    const first = await startTestServer({ now: riyadh('05T19:00'), env });
+    const family = await first.family();
+    await book(family, { preferredAt: riyadh('09T09:00') });
+    const request = {
+      memberId: family.child.id,
+      providerName: 'Clinic',
+      lines: [{ service: 'MRI', requestedQty: 1 }],
+    };
+    await first.staff.post('/staff/pre-approvals', request);
+    const { id } = await first.staff.post('/staff/pre-approvals', request);
+    await first.staff.post(`/staff/pre-approvals/${id}/decision`, {
+      lines: [{ service: 'MRI', approvedQty: 1 }],
+      validTo: '2026-03-11',
+    });
+    await first.close();
 
-  const restarted = await Promise.all([1, 2].map(() => createServer({ mode: 'demo', env })));
-  t.after(() => Promise.all(restarted.map(one => one.close())));
-  for (const { services } of restarted) setClock('09T08:45', services);
-  for (const minutes of [1, 1]) {
-    await Promise.all(restarted.map(({ services }) => advanceClock(services, minutes)));
-  }
-  const sent = await restarted[0].services.db
-    .selectFrom('notifications')
-    .select('kind')
-    .where('createdAt', '>', riyadh('09T08:00'))
-    .execute();
-  assert.deepEqual(sent.map(({ kind }) => kind).sort(), [
-    'callback.reminder',
-    'preApproval.ending',
-    'preApproval.overdue',
-  ]);
-});
+    const restarted = await Promise.all([1, 2].map(() => createServer({ mode: 'demo', env })));
+    t.after(() => Promise.all(restarted.map(one => one.close())));
+    for (const { services } of restarted) setClock('09T08:45', services);
+    for (const minutes of [1, 1]) {
+      await Promise.all(restarted.map(({ services }) => advanceClock(services, minutes)));
+    }
+    const sent = await restarted[0].services.db
+      .selectFrom('notifications')
+      .select('kind')
+      .where('createdAt', '>', riyadh('09T08:00'))
+      .execute();
+    assert.deepEqual(sent.map(({ kind }) => kind).sort(), [
+      'callback.reminder',
+      'preApproval.ending',
+      'preApproval.overdue',
+    ]);
+  },
+);

@@ -6,4 +6,10 @@ import staffRoutes from './staffRoutes.js';
 import sweeps from './sweeps.js';
 import texts from './texts.js';
 
-export default { routes: [...routes, ...staffRoutes, report], settings, sweeps, texts: [texts], demo: { order: 35, seed } };
+export default {
+  routes: [...routes, ...staffRoutes, report],
+  settings,
+  sweeps,
+  texts: [texts],
+  demo: { order: 35, seed },
+};

@@ -34,7 +34,15 @@ export async function change(ctx, callback, changes, event, data) {
 }
 
 export function presentCallback({ now, actor }, callback) {
-  const { aboutId, heldBy, heldAt: _heldAt, remindAt: _remindAt, firstCall, urgent, ...shown } = callback;
+  const {
+    aboutId,
+    heldBy,
+    heldAt: _heldAt,
+    remindAt: _remindAt,
+    firstCall,
+    urgent,
+    ...shown
+  } = callback;
   const stage = callbackStage(callback, now);
   return {
     ...shown,

@@ -4,6 +4,9 @@ import { shared } from '../core/config.js';
 
 const HOURS = /^([01]\d|2[0-3]):[0-5]\d-(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
+/** From the range that the United Kingdom reserves for fiction. */
+const DEMO_WHATSAPP = '+447700900123';
+
 const count = (usual, { min = 1, max }) => joi.number().integer().min(min).max(max).default(usual);
 
 /** A day must hold the longest window, or the search for a free one would never end. */
@@ -23,5 +26,10 @@ export default {
   CALLBACK_RETRY_MINUTES: count(30, { max: 1440 }),
   CALLBACK_HOLD_MINUTES: count(20, { max: 240 }),
   CALLBACK_CARE_MINUTES: count(15, { max: 240 }),
-  WHATSAPP_NUMBER: shared(joi.string().pattern(/^\+[1-9]\d{6,14}$/)),
+  WHATSAPP_NUMBER: shared(
+    joi
+      .string()
+      .pattern(/^\+[1-9]\d{6,14}$/)
+      .when('$production', { is: false, then: joi.any().default(DEMO_WHATSAPP) }),
+  ),
 };

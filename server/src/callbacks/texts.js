@@ -26,6 +26,7 @@ export default {
       en: 'The member was reached, so this request can only close as resolved.',
       ar: 'تم التحدث مع العضو، فلا يُغلق الطلب إلا بصفته منتهيًا.',
     },
+    periodBackwards: { en: 'The period ends before it starts.', ar: 'نهاية الفترة تسبق بدايتها.' },
     callbackQueueEmpty: { en: 'No call is due now.', ar: 'لا توجد اتصالات مستحقة الآن.' },
   },
   notifications: {

@@ -1,6 +1,8 @@
 import { joi } from '@rafiq/rules/common/schema';
 import seed from './demo.js';
 import hooks from './hooks.js';
+import { summaryOf } from './present.js';
+import { selectPreApprovals } from './records.js';
 import report from './report.js';
 import routes from './routes.js';
 import staffRoutes from './staffRoutes.js';
@@ -16,4 +18,22 @@ const settings = {
   PRE_APPROVAL_INFO_DAYS: whole(14, 180),
 };
 
-export default { routes: [...routes, ...staffRoutes, report], demo: { order: 30, seed }, settings, sweeps, hooks, texts: [texts] };
+async function home(ctx) {
+  const pending = await selectPreApprovals(ctx.db)
+    .where('memberId', '=', ctx.member.id)
+    .where('status', '=', 'pending')
+    .orderBy('dueAt')
+    .limit(3)
+    .execute();
+  return { pendingPreApprovals: pending.map(row => summaryOf(ctx, row)) };
+}
+
+export default {
+  routes: [...routes, ...staffRoutes, report],
+  demo: { order: 30, seed },
+  settings,
+  home,
+  sweeps,
+  hooks,
+  texts: [texts],
+};

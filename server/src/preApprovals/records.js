@@ -6,7 +6,9 @@ import { json } from '../core/db/sql.js';
 export const NOT_WAITING = { waitingSince: null, infoRequest: null };
 
 /** The user whose family the member is in today. */
-export const OWNER = sql`(select user_id from members where id = pre_approvals.member_id)`.as('userId');
+export const OWNER = sql`(select user_id from members where id = pre_approvals.member_id)`.as(
+  'userId',
+);
 
 export const selectPreApprovals = db => db.selectFrom('preApprovals').selectAll();
 
