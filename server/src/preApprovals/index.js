@@ -1,4 +1,5 @@
 import { joi } from '@rafiq/rules/common/schema';
+import { shared } from '../core/config.js';
 import seed from './demo.js';
 import hooks from './hooks.js';
 import { summaryOf } from './present.js';
@@ -12,7 +13,7 @@ import texts from './texts.js';
 const whole = (usual, max) => joi.number().integer().min(1).max(max).default(usual);
 
 const settings = {
-  PRE_APPROVAL_ANSWER_MINUTES: whole(60, 20_160),
+  PRE_APPROVAL_ANSWER_MINUTES: shared(whole(60, 20_160)),
   PRE_APPROVAL_VALID_DAYS: whole(30, 366),
   PRE_APPROVAL_REMINDER_DAYS: whole(3, 60),
   PRE_APPROVAL_INFO_DAYS: whole(14, 180),
