@@ -3,7 +3,7 @@ import { shared } from '../core/config.js';
 import seed from './demo.js';
 import hooks from './hooks.js';
 import { summaryOf } from './present.js';
-import { selectPreApprovals } from './records.js';
+import { activeOn, selectPreApprovals } from './records.js';
 import report from './report.js';
 import routes from './routes.js';
 import staffRoutes from './staffRoutes.js';
@@ -20,13 +20,15 @@ const settings = {
 };
 
 async function home(ctx) {
-  const pending = await selectPreApprovals(ctx.db)
+  const active = await selectPreApprovals(ctx.db)
     .where('memberId', '=', ctx.member.id)
-    .where('status', '=', 'pending')
+    .where(activeOn(ctx.today))
     .orderBy('dueAt')
-    .limit(3)
     .execute();
-  return { pendingPreApprovals: pending.map(row => summaryOf(ctx, row)) };
+  const pending = active.filter(({ status }) => status === 'pending').slice(0, 3);
+  return {
+    preApprovals: { active: active.length, pending: pending.map(row => summaryOf(ctx, row)) },
+  };
 }
 
 export default {

@@ -137,7 +137,7 @@ test('the deadline stops for a question, and a late answer is escalated once and
   await server.advance(2);
   assert.equal(await notified(family, 'overdue'), 1);
   const queue = await staff.get(
-    `/staff/pre-approvals?status=pending&memberId=${family.principal.memberNo}`,
+    `/staff/pre-approvals?status=pending&member=${family.principal.memberNo}`,
   );
   assert.deepEqual(
     queue.items.map(({ id, overdue }) => [id, overdue]),

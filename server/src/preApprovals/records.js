@@ -12,6 +12,13 @@ export const OWNER = sql`(select user_id from members where id = pre_approvals.m
 
 export const selectPreApprovals = db => db.selectFrom('preApprovals').selectAll();
 
+/** Matches those that are pending, or approved with time and something left. */
+export const activeOn = today => eb =>
+  eb.or([
+    eb('status', '=', 'pending'),
+    eb.and([eb('status', '=', 'approved'), eb('validTo', '>=', today), eb('usedUp', '=', false)]),
+  ]);
+
 /** Puts a step in the history and the audit trail, and on the member's phone. */
 export function announce(ctx, preApproval, event, data) {
   const { id, userId, memberId, reference } = preApproval;

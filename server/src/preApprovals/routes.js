@@ -5,14 +5,8 @@ import { anyOf } from '../core/db/sql.js';
 import { listQuery, page } from '../core/page.js';
 import { letterOf } from './letter.js';
 import { presentAll, presentOne } from './present.js';
-import { selectPreApprovals } from './records.js';
+import { activeOn, selectPreApprovals } from './records.js';
 import { receiveInformation } from './service.js';
-
-const activeOn = today => eb =>
-  eb.or([
-    eb('status', '=', 'pending'),
-    eb.and([eb('status', '=', 'approved'), eb('validTo', '>=', today), eb('usedUp', '=', false)]),
-  ]);
 
 export default [
   {

@@ -43,7 +43,7 @@ const hasStatus = (status, today) => eb =>
 
 async function list(ctx) {
   const { db, query, today } = ctx;
-  const member = query.memberId && (await memberNamed(db, query.memberId));
+  const member = query.member && (await memberNamed(db, query.member));
   const status = query.status ?? (member ? undefined : 'pending');
   const rows = selectPreApprovals(db)
     .$if(Boolean(member), select => select.where('memberId', '=', member.id))
@@ -67,7 +67,7 @@ export default [
     access: staff(READERS),
     query: listQuery({
       status: field.oneOf(['pending', 'approved', 'rejected', 'expired']),
-      memberId: field.text(64).description('An id or a membership number'),
+      member: field.text(64).description('An id or a membership number'),
     }),
     handler: list,
   },

@@ -1,0 +1,134 @@
+import { leftToRight } from '@rafiq/rules/common/input';
+import { isActive, isUsable } from '@rafiq/rules/preApprovals/state';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Notice from '../../../components/common/Notice';
+import Row from '../../../components/common/Row';
+import Screen from '../../../components/common/Screen';
+import Section from '../../../components/common/Section';
+import Stack from '../../../components/common/Stack';
+import Text from '../../../components/common/Text';
+import Timeline from '../../../components/common/Timeline';
+import { useFamily } from '../../../hooks/useFamily';
+import { useText } from '../../../hooks/useText';
+import { openLink } from '../../../navigation/links';
+import Facts from './Facts';
+import { askForCall } from './links';
+import { LOOKS, NEEDS_A_CALL } from './looks';
+import { usePreApproval, useStage } from './queries';
+import QuestionCard from './QuestionCard';
+import ServicesCard from './ServicesCard';
+import StatusCard from './StatusCard';
+
+const ExpectedShare = ({ expected: { share, cost, overLimit, currency }, decided }) => {
+  const { t, money } = useText();
+  return (
+    <Card>
+      <Stack gap={0} accessible>
+        <Text variant="label">
+          {t(decided ? 'preApprovals.share' : 'preApprovals.shareIfApproved')}
+        </Text>
+        <Text variant="figure">{money(share, currency)}</Text>
+        <Text variant="small">{t('preApprovals.shareOf', { cost: money(cost, currency) })}</Text>
+      </Stack>
+      {overLimit > 0 && (
+        <Notice
+          tone="warning"
+          message={t('preApprovals.overLimit', { amount: money(overLimit, currency) })}
+        />
+      )}
+    </Card>
+  );
+};
+
+const Claims = ({ preApproval: { id, memberId, claims, providerName }, canClaim }) => {
+  const { t, date } = useText();
+  if (!claims.length && !canClaim) return null;
+  const newClaim = `rafiq://claims/new?preApprovalId=${id}&memberId=${memberId}&providerName=${encodeURIComponent(providerName)}`;
+  return (
+    <Section group title={t('preApprovals.claims')}>
+      {claims.map(claim => (
+        <Row
+          key={claim.id}
+          icon="receipt-text-outline"
+          title={leftToRight(claim.reference)}
+          subtitle={`${date(claim.serviceDate, 'shortDate')} · ${t(claim.drawn ? 'preApprovals.counted' : 'preApprovals.notCounted')}`}
+          onPress={() => openLink(`rafiq://claims/${claim.id}?memberId=${memberId}`)}
+        />
+      ))}
+      {canClaim && (
+        <Row
+          icon="cash-plus"
+          title={t('preApprovals.claim')}
+          subtitle={t('preApprovals.claimHint')}
+          onPress={() => openLink(newClaim)}
+        />
+      )}
+    </Section>
+  );
+};
+
+const History = ({ timeline }) => {
+  const { t, date } = useText();
+  const steps = timeline.map(({ event, at, text, claim, validTo }) => ({
+    ...LOOKS[event],
+    at,
+    title: t(`preApprovals.step.${event}`, { claim: claim && leftToRight(claim) }),
+    detail: validTo ? t('preApprovals.until', { date: date(validTo) }) : text,
+  }));
+  return (
+    <Card title={t('preApprovals.history')} icon="history">
+      <Timeline steps={steps} />
+    </Card>
+  );
+};
+
+const Details = ({ preApproval }) => {
+  const { t } = useText();
+  const { memberOf, today } = useFamily();
+  const stage = useStage(preApproval);
+  const { memberId, lines, expected, infoRequest, validFrom } = preApproval;
+  const active = isActive(stage);
+  // Care that was given in time can still be claimed after the approval has run out.
+  const canClaim =
+    validFrom <= today &&
+    (isUsable(stage) || stage === 'expired') &&
+    lines.some(line => line.leftQty);
+  return (
+    <>
+      <StatusCard preApproval={preApproval} />
+      {infoRequest && <QuestionCard preApproval={preApproval} />}
+      <ServicesCard lines={lines} active={active} />
+      {active && expected && <ExpectedShare expected={expected} decided={isUsable(stage)} />}
+      <Card>
+        <Facts preApproval={preApproval} />
+      </Card>
+      <Claims preApproval={preApproval} canClaim={canClaim && !memberOf(memberId).readOnly} />
+      <History timeline={preApproval.timeline} />
+      {!NEEDS_A_CALL.includes(stage) && (
+        <Button
+          kind="tinted"
+          icon="phone-outline"
+          title={t('preApprovals.callMe')}
+          onPress={() => askForCall(preApproval)}
+        />
+      )}
+    </>
+  );
+};
+
+const PreApprovalScreen = ({ route }) => {
+  const { t } = useText();
+  const query = usePreApproval(route.params.id);
+  return (
+    <Screen
+      title={t('preApprovals.one')}
+      subtitle={query.data && leftToRight(query.data.reference)}
+      query={query}
+    >
+      {preApproval => <Details preApproval={preApproval} />}
+    </Screen>
+  );
+};
+
+export default PreApprovalScreen;

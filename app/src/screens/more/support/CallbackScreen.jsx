@@ -1,0 +1,106 @@
+import { callbackStage } from '@rafiq/rules/callbacks/state';
+import { leftToRight } from '@rafiq/rules/common/input';
+import { formatPhone } from '@rafiq/rules/common/phone';
+import { freshest } from '../../../api/freshest';
+import { useApi, useApiList } from '../../../api/queries';
+import Card from '../../../components/common/Card';
+import IconDisc from '../../../components/common/IconDisc';
+import Notice from '../../../components/common/Notice';
+import Pairs from '../../../components/common/Pairs';
+import Screen from '../../../components/common/Screen';
+import Stack from '../../../components/common/Stack';
+import Text from '../../../components/common/Text';
+import Timeline from '../../../components/common/Timeline';
+import { useText } from '../../../hooks/useText';
+import CallbackActions from './CallbackActions';
+import EmergencyNotice from './EmergencyNotice';
+import { LANGUAGE_NAMES, LOOKS } from './looks';
+import RecordRow from './RecordRow';
+import { useWindowText } from './useWindowText';
+
+const Standing = ({ callback }) => {
+  const { t } = useText();
+  const { now, window } = useWindowText();
+  const { windowStart, windowEnd, attemptsLeft, movedFrom } = callback;
+  const stage = callbackStage(callback, now);
+  const isPromised = stage === 'booked' || stage === 'retry';
+  const next = stage === 'retry' && attemptsLeft === 1 ? 'lastTry' : stage;
+  return (
+    <Card strip={LOOKS[stage].tone} aria-live="polite">
+      <Stack row>
+        <IconDisc square size={54} {...LOOKS[stage]} />
+        <Stack grow gap={2}>
+          <Text variant={isPromised ? 'label' : 'section'}>{t(`callbacks.headline.${stage}`)}</Text>
+          {isPromised && <Text variant="section">{window(windowStart, windowEnd)}</Text>}
+        </Stack>
+      </Stack>
+      <Text color="label">{t(`callbacks.next.${next}`)}</Text>
+      {isPromised && Boolean(movedFrom) && (
+        <Notice tone="warning" message={t('callbacks.movedFrom')} />
+      )}
+    </Card>
+  );
+};
+
+const History = ({ timeline }) => {
+  const { t, date } = useText();
+  const { hours } = useWindowText();
+  const detailOf = ({ event, windowStart, windowEnd, note }) =>
+    windowEnd
+      ? t(event === 'noAnswer' ? 'callbacks.nextTry' : 'callbacks.bookedFor', {
+          day: date(windowEnd, 'dayMonth'),
+          hours: hours(windowStart, windowEnd),
+        })
+      : note;
+  const steps = timeline.map(step => ({
+    ...LOOKS[step.event],
+    at: step.at,
+    title: t(`callbacks.step.${step.event}`),
+    detail: detailOf(step),
+  }));
+  return (
+    <Card title={t('callbacks.history')} icon="history">
+      <Timeline steps={steps} />
+    </Card>
+  );
+};
+
+const CallbackScreen = ({
+  route: {
+    params: { id },
+  },
+}) => {
+  const { t } = useText();
+  const query = freshest(useApi(`/callbacks/${id}`), id, [useApiList('/callbacks')]);
+  return (
+    <Screen
+      title={t('callbacks.one')}
+      subtitle={query.data && leftToRight(query.data.reference)}
+      query={query}
+    >
+      {callback => (
+        <>
+          <Standing callback={callback} />
+          <CallbackActions callback={callback} />
+          {callback.team === 'care' && callback.status === 'open' && <EmergencyNotice />}
+          <RecordRow opens {...callback} />
+          <Card>
+            <Pairs
+              items={[
+                { label: t('callbacks.phone'), value: leftToRight(formatPhone(callback.phone)) },
+                { label: t('callbacks.language'), value: t(LANGUAGE_NAMES[callback.language]) },
+                { label: t('callbacks.note'), value: callback.note, wide: true },
+              ]}
+            />
+            {callback.identityCheck && callback.status === 'open' && (
+              <Notice icon="shield-account-outline" message={t('callbacks.identityCheck')} />
+            )}
+          </Card>
+          <History timeline={callback.timeline} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default CallbackScreen;
