@@ -34,14 +34,6 @@ const holds = (rule, concepts) =>
         .some(name => concepts.has(name)) !== term.startsWith('!'),
   );
 
-/** The language that most of a text's words are in, or undefined if it has none. */
-export function languageOfText(text) {
-  const count = pattern => wordsOf(text).filter(word => pattern.test(word)).length;
-  const [arabic, latin] = [count(/\p{Script=Arabic}/u), count(/[a-z]/)];
-  if (!arabic && !latin) return undefined;
-  return arabic >= latin ? 'ar' : 'en';
-}
-
 /**
  * Reads a question. `intents` are its possible meanings, likeliest first. `namesBenefit` says whether
  * a text names a line of the member's table, which may use words that no vocabulary has.

@@ -66,3 +66,11 @@ export const keywordsOf = text =>
   wordsOf(text)
     .filter(word => !SMALL_WORDS.has(word))
     .map(word => (word.length > 4 ? word.replace(ARTICLE, '') : word));
+
+/** The language that most of a text's words are in, or undefined if it has none. */
+export function languageOfText(text) {
+  const count = pattern => wordsOf(text).filter(word => pattern.test(word)).length;
+  const [arabic, latin] = [count(/\p{Script=Arabic}/u), count(/[a-z]/)];
+  if (!arabic && !latin) return undefined;
+  return arabic >= latin ? 'ar' : 'en';
+}

@@ -1,6 +1,7 @@
 import { peopleIn } from '@rafiq/rules/assistant/people';
-import { languageOfText, understand } from '@rafiq/rules/assistant/understand';
+import { understand } from '@rafiq/rules/assistant/understand';
 import { findBenefits } from '@rafiq/rules/benefits/lookup';
+import { languageOfText } from '@rafiq/rules/words/words';
 import { familyOf } from '../members/queries.js';
 import callbacks from './callbacks.js';
 import claims from './claims.js';

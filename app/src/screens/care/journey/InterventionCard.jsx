@@ -1,0 +1,36 @@
+import { submit, useUnsent } from '../../../api/writes';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Pill from '../../../components/common/Pill';
+import Text from '../../../components/common/Text';
+import { useFamily } from '../../../hooks/useFamily';
+import { useText } from '../../../hooks/useText';
+
+const InterventionCard = ({ intervention }) => {
+  const { t, local, date } = useText();
+  const { member } = useFamily();
+  const { id, sentBy, sentAt, acknowledgedAt } = intervention;
+  const path = `/interventions/${id}/acknowledge`;
+  const queued = useUnsent('intervention').some(write => write.path === path && !write.refusal);
+  const read = Boolean(acknowledgedAt) || queued;
+  const acknowledge = () =>
+    submit({ kind: 'intervention', path, refresh: ['/interventions', '/home'] });
+  return (
+    <Card strip={read ? undefined : 'waiting'}>
+      <Text variant="label">{`${sentBy} · ${date(sentAt, 'dayMonth')}`}</Text>
+      <Text>{local(intervention, 'text')}</Text>
+      {read ? (
+        <Pill tone="done" icon="check" label={t('journey.acknowledged')} />
+      ) : (
+        <Button
+          small
+          title={t('journey.acknowledge')}
+          disabled={member.readOnly}
+          onPress={acknowledge}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default InterventionCard;

@@ -1,0 +1,37 @@
+export default {
+  journey: {
+    title: { en: 'Care journey', ar: 'رحلة الرعاية' },
+    hint: { en: 'Programs, tasks and guidance', ar: 'البرامج والمهام والإرشادات' },
+    chat: { en: 'Care team chat', ar: 'محادثة فريق الرعاية' },
+    chatHint: { en: 'Write to your nurse or coach', ar: 'راسل ممرضك أو مدربك الصحي' },
+    chatIntro: {
+      en: 'Your care team does not watch this chat live. In an emergency, call {{number}}.',
+      ar: 'لا يتابع فريق الرعاية هذه المحادثة لحظيًا. في الطوارئ اتصل بالرقم {{number}}.',
+    },
+    write: { en: 'Write to your care team', ar: 'اكتب لفريق الرعاية' },
+    unread: { en: 'New messages: {{number}}', ar: 'رسائل جديدة: {{number}}' },
+    programs: { en: 'Programs', ar: 'البرامج' },
+    none: { en: 'No program yet', ar: 'لا يوجد برنامج بعد' },
+    noneHint: {
+      en: 'Your care team can set one up for your condition. Write to them to ask.',
+      ar: 'يمكن لفريق الرعاية إعداد برنامج يناسب حالتك. راسلهم لتطلب ذلك.',
+    },
+    progress: { en: '{{done}} of {{all}} done', ar: 'أُنجز {{done}} من {{all}}' },
+    dueToday: { en: 'Today', ar: 'اليوم' },
+    due: { en: 'By {{date}}', ar: 'حتى {{date}}' },
+    late: { en: 'Was due {{date}}', ar: 'كان موعدها {{date}}' },
+    go: { en: 'Open: {{title}}', ar: 'افتح: {{title}}' },
+    today: { en: 'Today’s tasks', ar: 'مهام اليوم' },
+    guidance: { en: 'Guidance from your care team', ar: 'إرشادات فريق الرعاية' },
+    pastGuidance: { en: 'Earlier guidance', ar: 'إرشادات سابقة' },
+    older: { en: 'Show older guidance', ar: 'عرض إرشادات أقدم' },
+    toRead: { en: 'To read: {{number}}', ar: 'بانتظار اطلاعك: {{number}}' },
+    acknowledge: { en: 'I have read this', ar: 'اطّلعت على الإرشاد' },
+    acknowledged: { en: 'Read', ar: 'تم الاطلاع' },
+  },
+  writes: {
+    step: { en: 'Care task', ar: 'مهمة رعاية' },
+    chatRead: { en: 'Chat marked as read', ar: 'تأكيد قراءة المحادثة' },
+    intervention: { en: 'Guidance marked as read', ar: 'تأكيد الاطلاع على إرشاد' },
+  },
+};
