@@ -11,6 +11,7 @@ const atOrBelow = async path =>
   (await keys(store)).filter(key => key === plain(path) || key.startsWith(`${plain(path)}/`));
 
 export const CachesDirectoryPath = '/caches';
+export const TemporaryDirectoryPath = CachesDirectoryPath;
 export const DocumentDirectoryPath = '/documents';
 
 export const mkdir = path => set(plain(path), FOLDER, store);
@@ -32,4 +33,10 @@ export async function unlink(path) {
   const found = await atOrBelow(path);
   if (!found.length) throw missing(path);
   await delMany(found, store);
+}
+
+export async function hash(path, algorithm) {
+  const bytes = toByteArray(await readFile(path, 'base64'));
+  const digest = await crypto.subtle.digest(algorithm.replace('sha', 'SHA-'), bytes);
+  return Array.from(new Uint8Array(digest), byte => byte.toString(16).padStart(2, '0')).join('');
 }

@@ -1,0 +1,20 @@
+/** The tone and icon of each status, and of each other step in a claim's timeline. */
+export const LOOKS = {
+  draft: { tone: 'neutral', icon: 'pencil-outline' },
+  submitted: { tone: 'info', icon: 'tray-arrow-up' },
+  in_review: { tone: 'underway', icon: 'text-box-search-outline' },
+  info_needed: { tone: 'waiting', icon: 'file-question-outline' },
+  approved: { tone: 'done', icon: 'check' },
+  partially_approved: { tone: 'warning', icon: 'circle-half-full' },
+  rejected: { tone: 'refused', icon: 'close' },
+  paid: { tone: 'done', icon: 'cash-check' },
+  reminded: { tone: 'waiting', icon: 'bell-outline' },
+  replied: { tone: 'info', icon: 'paperclip' },
+  reopened: { tone: 'underway', icon: 'restore' },
+  appealed: { tone: 'underway', icon: 'scale-balance' },
+  appeal_upheld: { tone: 'done', icon: 'scale-balance' },
+  appeal_declined: { tone: 'refused', icon: 'scale-balance' },
+  payment_sent: { tone: 'info', icon: 'bank-transfer' },
+  payment_delayed: { tone: 'waiting', icon: 'clock-outline' },
+  payment_returned: { tone: 'refused', icon: 'cash-refund' },
+};
