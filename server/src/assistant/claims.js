@@ -1,4 +1,3 @@
-import { findBenefits } from '@rafiq/rules/benefits/lookup';
 import { explainPayout } from '@rafiq/rules/claims/explanation';
 import { isShort } from '@rafiq/rules/claims/payout';
 import { detailsOf } from '../claims/detail.js';
@@ -33,26 +32,24 @@ function nextStep({ say, date, local }, claim, { step }) {
 }
 
 function describe(talk, claim) {
-  const { say, link, code, major, date, local, translate, language, question } = talk;
+  const { say, link, code, major, date, name, translate, language, question } = talk;
   const reference = code(claim.reference);
   const explains =
     claim.status === 'rejected' || ['refused', 'why'].some(name => question.concepts.has(name));
   return {
     text: lines(
-      sentences(
-        say('claim.summary', {
-          reference,
-          name: local(claim.patient, 'fullName'),
-          provider: claim.providerName,
-          date: date(claim.serviceDate),
-          amount: major(claim.amount, claim.currency),
-          status: translate[language](`claimStatus.${claim.status}`),
-        }),
-        claim.approvedAmount &&
-          say(`claim.granted.${claim.type}`, {
-            amount: major(claim.approvedAmount, claim.payoutCurrency),
-          }),
+      say('claim.summary', {
+        reference,
+        status: translate[language](`claimStatus.${claim.status}`),
+      }),
+      [name(claim.providerName), date(claim.serviceDate), major(claim.amount, claim.currency)].join(
+        ' · ',
       ),
+      talk.whose(claim.memberId),
+      claim.approvedAmount &&
+        say(`claim.granted.${claim.type}`, {
+          amount: major(claim.approvedAmount, claim.payoutCurrency),
+        }),
       explains && deductions(talk, claim),
       claim.next.map(step => nextStep(talk, claim, step)),
       claim.appealBy && say('claim.appealBy', { date: date(claim.appealBy) }),
@@ -62,20 +59,17 @@ function describe(talk, claim) {
 }
 
 export default async function claims(talk) {
-  const { say, link, people, question, coverOf } = talk;
-  const named = findBenefits((await coverOf(people[0])).benefits, question.corrected).map(
-    ({ id }) => id,
-  );
-  const { records, lead } = await recordsAsked(talk, 'claims', {
+  const { records, lead } = await recordsAsked(talk, 'claim', {
     isOpen: claim => claim.isOpen,
     isRefused: claim => claim.breakdown && isShort(claim.breakdown),
-    isNamed: claim => named.includes(claim.benefitId),
+    benefitsOf: claim => [claim.benefitId],
   });
   const details = records.length ? await detailsOf(talk, records) : [];
-  const all = link('claims', 'claims', { memberId: people[0].id });
+  const memberId = talk.people[0].id;
+  const all = talk.link('claims', 'claims', { memberId });
   return joined([
-    lead && { text: say(`claim.${lead}`, { name: talk.local(people[0], 'fullName') }) },
+    lead,
     ...details.map(claim => describe(talk, claim)),
-    { links: records.length ? [all] : [link('newClaim', 'claims/new'), all] },
+    { links: records.length ? [all] : [talk.link('newClaim', 'claims/new', { memberId }), all] },
   ]);
 }

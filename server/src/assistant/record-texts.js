@@ -10,10 +10,7 @@ export default {
         en: 'None of the recent claims of {{name}} was refused or cut. This is where they stand:',
         ar: 'لم يُرفض أو يُخفَّض شيء من مطالبات {{name}} الأخيرة. وهذا وضعها:',
       },
-      summary: {
-        en: 'Claim {{reference}} for {{name}} ({{provider}}, {{date}}, {{amount}}): {{status}}.',
-        ar: 'المطالبة {{reference}} باسم {{name}} ({{provider}}، {{date}}، {{amount}}): {{status}}.',
-      },
+      summary: { en: 'Claim {{reference}}: {{status}}', ar: 'المطالبة {{reference}}: {{status}}' },
       granted: {
         cash: { en: 'Approved for you: {{amount}}.', ar: 'المبلغ المعتمد لك {{amount}}.' },
         provider: {
@@ -44,6 +41,56 @@ export default {
       payProvider: { en: 'We pay the provider directly.', ar: 'ندفع المبلغ لمقدم الخدمة مباشرة.' },
       transfer: { en: 'The transfer is with the bank.', ar: 'الحوالة لدى البنك الآن.' },
       appealBy: { en: 'You can appeal until {{date}}.', ar: 'يمكنك الاعتراض حتى {{date}}.' },
+    },
+    and: { en: ' and ', ar: ' و' },
+    whose: { en: 'For {{name}}', ar: 'باسم {{name}}' },
+    preApproval: {
+      none: {
+        en: 'There is no pre-approval request for {{name}}. The hospital or clinic sends it to us, so ask whether they have.',
+        ar: 'لا يوجد طلب موافقة مسبقة باسم {{name}}. المستشفى أو العيادة هي من يرسله إلينا، فاسألهم إن كانوا قد أرسلوه.',
+      },
+      unknown: {
+        en: 'I can’t find a pre-approval with that number in your family.',
+        ar: 'لم أجد موافقة بهذا الرقم لك أو لأسرتك.',
+      },
+      noneRefused: {
+        en: 'None of the recent requests for {{name}} was refused or cut. This is where they stand:',
+        ar: 'لم يُرفض أو يُخفَّض شيء من طلبات {{name}} الأخيرة. وهذا وضعها:',
+      },
+      summary: {
+        en: 'Pre-approval {{reference}} ({{provider}}):',
+        ar: 'الموافقة {{reference}} ({{provider}}):',
+      },
+      pending: {
+        en: 'pending. We will answer by {{due}}, our local time.',
+        ar: 'قيد المراجعة، وسنرد في موعد أقصاه {{due}} بتوقيتنا المحلي.',
+      },
+      waiting: {
+        en: 'pending until we get the information that we asked for.',
+        ar: 'معلّقة حتى تصلنا المعلومات التي طلبناها.',
+      },
+      overdue: {
+        en: 'pending. Sorry, our answer is late; it is at the front of our queue.',
+        ar: 'قيد المراجعة. نعتذر عن التأخير، والطلب في مقدمة القائمة.',
+      },
+      approved: {
+        en: 'approved, valid from {{from}} to {{to}}.',
+        ar: 'معتمدة، وتسري من {{from}} إلى {{to}}.',
+      },
+      partly: {
+        en: 'partly approved, valid from {{from}} to {{to}}.',
+        ar: 'معتمدة جزئيًا، وتسري من {{from}} إلى {{to}}.',
+      },
+      used: { en: 'approved and fully used.', ar: 'معتمدة واستُخدمت بالكامل.' },
+      rejected: { en: 'rejected.', ar: 'مرفوضة.' },
+      expired: { en: 'expired on {{to}}.', ar: 'انتهت صلاحيتها في {{to}}.' },
+      cancelled: { en: 'cancelled.', ar: 'ملغاة.' },
+      granted: {
+        en: '{{service}}: {{approvedQty}} of {{requestedQty}} approved.',
+        ar: '{{service}}: اعتُمد {{approvedQty}} من {{requestedQty}}.',
+      },
+      refused: { en: '{{service}}: not approved.', ar: '{{service}}: لم يُعتمد.' },
+      usedSoFar: { en: 'Used: {{usedQty}}.', ar: 'المستخدم منها {{usedQty}}.' },
     },
     callback: {
       none: { en: 'You have not asked for a callback yet.', ar: 'لم تطلب اتصالًا بعد.' },

@@ -1,35 +1,32 @@
+import { findBenefits } from '@rafiq/rules/benefits/lookup';
 import { keywordsOf } from '@rafiq/rules/words/words';
 import { anyOf } from '../core/db/sql.js';
 
 export const MAX_SHOWN = 3;
 const RECENT = 50;
-const PREFIXES = { claims: 'C', preApprovals: 'PA' };
+const PREFIXES = { claim: 'C', preApproval: 'PA' };
 /** Words that many providers' names share, and so name none of them. */
 const COMMON = new Set(
   keywordsOf(
-    'hospital clinic pharmacy centre center medical care health مستشفى عيادة صيدلية مركز مجمع الطبي',
+    'hospital clinic pharmacy centre center medical care health family مستشفى عيادة صيدلية مركز مجمع الطبي',
   ),
 );
 
-function namesProvider({ text }, { providerName }) {
-  const asked = keywordsOf(text);
+function namesProvider(asked, { providerName }) {
   return keywordsOf(providerName).some(
     word => word.length > 2 && !COMMON.has(word) && asked.includes(word),
   );
 }
 
 /**
- * The claims or pre-approvals that a question is about: the one with its number, else the recent
- * ones narrowed by what it says, else the newest and the open. `lead` names a text to say first.
+ * The records of a `kind` that a question is about: the one with its number, else the recent ones
+ * narrowed by what it says, else the newest and the open. `lead` says what was asked for in vain.
  */
-export async function recordsAsked(
-  { db, actor, people, question },
-  table,
-  { isOpen, isRefused, isNamed },
-) {
+export async function recordsAsked(talk, kind, { isOpen, isRefused, benefitsOf }) {
+  const { db, family, people, question, say, local, coverOf } = talk;
   const of = members =>
     db
-      .selectFrom(table)
+      .selectFrom(`${kind}s`)
       .selectAll()
       .where(
         anyOf(
@@ -37,28 +34,38 @@ export async function recordsAsked(
           members.map(({ id }) => id),
         ),
       );
+  const name = people.map(person => local(person, 'fullName')).join(say('and'));
+  const answer = (records, lead) => ({
+    records: records.slice(0, MAX_SHOWN),
+    lead: lead && { text: say(`${kind}.${lead}`, { name }) },
+  });
+
   const [number] = question.corrected.match(/\b\d{6,}\b/) ?? [];
   if (number) {
-    const records = await of(actor.family)
-      .where('reference', '=', `${PREFIXES[table]}-${number}`)
+    const records = await of(family)
+      .where('reference', '=', `${PREFIXES[kind]}-${number}`)
       .execute();
-    return { records, lead: !records.length && 'unknown' };
+    return answer(records, !records.length && 'unknown');
   }
 
   const recent = [];
   for (const person of people)
     recent.push(...(await of([person]).orderBy('createdAt', 'desc').limit(RECENT).execute()));
-  if (!recent.length) return { records: [], lead: 'none' };
+  if (!recent.length) return answer([], 'none');
   recent.sort((a, b) => b.createdAt - a.createdAt);
 
+  const asked = keywordsOf(question.text);
+  const named = findBenefits((await coverOf(people[0])).benefits, question.corrected).map(
+    ({ id }) => id,
+  );
   const asksRefusal = question.concepts.has('refused');
-  const narrowed = [asksRefusal && isRefused, record => namesProvider(question, record), isNamed]
-    .filter(Boolean)
-    .reduce((records, test) => (records.some(test) ? records.filter(test) : records), recent);
-  const records =
-    narrowed === recent ? recent.filter((record, at) => !at || isOpen(record)) : narrowed;
-  return {
-    records: records.slice(0, MAX_SHOWN),
-    lead: asksRefusal && !recent.some(isRefused) && 'noneRefused',
-  };
+  const narrowed = [
+    record => namesProvider(asked, record),
+    record => benefitsOf(record).some(id => named.includes(id)),
+    record => asksRefusal && isRefused(record),
+  ].reduce((records, test) => (records.some(test) ? records.filter(test) : records), recent);
+  return answer(
+    narrowed === recent ? recent.filter((record, at) => !at || isOpen(record)) : narrowed,
+    asksRefusal && !recent.some(isRefused) && 'noneRefused',
+  );
 }

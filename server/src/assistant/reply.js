@@ -54,10 +54,11 @@ async function answer(ctx, thread, text) {
     family.filter(({ id }) => (question.memberIds ?? [member.id]).includes(id));
   const talk = {
     ...ctx,
-    ...wordingIn(language, ctx, member),
+    ...wordingIn(language, ctx, member, family),
     language,
     question,
     member,
+    family,
     people,
     coverOf,
   };

@@ -31,7 +31,7 @@ export default {
         en: 'The cover of {{name}} starts on {{start}}. Treatment before then is not covered.',
         ar: 'تبدأ تغطية {{name}} في {{start}}، ولا تشمل أي علاج قبل ذلك.',
       },
-      fromTable: { en: 'From the Table of Benefits of {{name}}:', ar: 'من جدول منافع {{name}}:' },
+      fromTable: { en: 'From {{name}}’s Table of Benefits:', ar: 'من جدول منافع {{name}}:' },
       terms: {
         en: '{{benefit}}: the limit is {{limit}}, of which {{remaining}} remains. Your copay is {{copay}}%.',
         ar: '{{benefit}}: الحد {{limit}}، والمتبقي منه {{remaining}}. نسبة التحمّل {{copay}}%.',
@@ -48,7 +48,7 @@ export default {
         ar: 'لا يذكر الجدول كل خدمة باسمها، فاسألنا لتتأكد من خدمة بعينها.',
       },
       notListed: {
-        en: 'I can’t find that in the Table of Benefits of {{name}}, so I can’t say that it is covered. Ask for a callback and we will check for you.',
+        en: 'I can’t find that in {{name}}’s Table of Benefits, so I can’t say that it is covered. Ask for a callback and we will check for you.',
         ar: 'لم أجد ذلك في جدول منافع {{name}}، فلا أستطيع القول إنه مغطى. اطلب اتصالًا وسنتحقق لك.',
       },
       more: { en: 'The rest are in the Table of Benefits.', ar: 'والبقية في جدول المنافع.' },

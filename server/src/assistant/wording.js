@@ -5,7 +5,7 @@ import { formatMoney, toMajor } from '@rafiq/rules/common/money';
 import { localized } from '@rafiq/rules/common/translations';
 
 /** What an answer is written with, in the language of its question. */
-export function wordingIn(language, { translate, config }, member) {
+export function wordingIn(language, { translate, config }, member, family) {
   const say = (key, params) => translate[language](`assistant.${key}`, params);
   // A link names its member only when that is not the one whom the app is already showing.
   const link = (key, path, { memberId = member.id, ...params } = {}) => ({
@@ -21,6 +21,18 @@ export function wordingIn(language, { translate, config }, member) {
     money: (minor, currency) => formatMoney(toMajor(minor, currency), currency, language),
     date: date => formatDate(date, language),
     instant: (at, style) => formatDate(new TZDate(at, config.timeZone), language, style),
+    /** A name in either script, which leaves the direction of its line alone. */
+    name: text => (language === 'ar' ? `\u200f\u2068${text}\u2069` : text),
+    /** Says whose a record is, unless it is the active member's. */
+    whose: id =>
+      id !== member.id &&
+      say('whose', {
+        name: localized(
+          family.find(one => one.id === id),
+          'fullName',
+          language,
+        ),
+      }),
     code: text => (language === 'ar' ? leftToRight(text) : text),
   };
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { submit } from '../../../api/writes';
+import { sendNow } from '../../../api/client';
+import { refresh } from '../../../api/queries';
 import ChatScreen from '../../../components/chat/ChatScreen';
 import Thread from '../../../components/chat/Thread';
 import { useThread } from '../../../components/chat/useThread';
@@ -8,20 +9,18 @@ import Notice from '../../../components/common/Notice';
 import ReadOnlyNotice from '../../../components/common/ReadOnlyNotice';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { reportCrash } from '../../../services/crashReports';
 
+const leaveUnread = () => {};
+
+/** Not worth queueing: if it fails, the badge stays until the chat is next open and online. */
 function useReadReceipt() {
-  const { id, unread } = useThread('care').thread ?? {};
+  const { thread, query } = useThread('care');
+  const { id, unread } = thread ?? {};
   const inView = useIsFocused();
   useEffect(() => {
     if (!unread || !inView) return;
-    submit({
-      kind: 'chatRead',
-      path: `/threads/${id}/read`,
-      refresh: ['/threads', '/home'],
-      wait: false,
-    }).catch(reportCrash);
-  }, [id, unread, inView]);
+    sendNow(`/threads/${id}/read`).then(() => refresh(['/threads', '/home']), leaveUnread);
+  }, [id, unread, inView, query.dataUpdatedAt]);
 }
 
 const CareChatScreen = () => {

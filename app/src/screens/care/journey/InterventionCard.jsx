@@ -2,6 +2,7 @@ import { submit, useUnsent } from '../../../api/writes';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Pill from '../../../components/common/Pill';
+import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
@@ -17,7 +18,10 @@ const InterventionCard = ({ intervention }) => {
     submit({ kind: 'intervention', path, refresh: ['/interventions', '/home'] });
   return (
     <Card strip={read ? undefined : 'waiting'}>
-      <Text variant="label">{`${sentBy} · ${date(sentAt, 'dayMonth')}`}</Text>
+      <Stack row wrap justify="space-between" gap="xs">
+        <Text variant="label">{sentBy}</Text>
+        <Text variant="small">{date(sentAt, 'dayMonth')}</Text>
+      </Stack>
       <Text>{local(intervention, 'text')}</Text>
       {read ? (
         <Pill tone="done" icon="check" label={t('journey.acknowledged')} />

@@ -31,7 +31,6 @@ export default {
   },
   writes: {
     step: { en: 'Care task', ar: 'مهمة رعاية' },
-    chatRead: { en: 'Chat marked as read', ar: 'تأكيد قراءة المحادثة' },
     intervention: { en: 'Guidance marked as read', ar: 'تأكيد الاطلاع على إرشاد' },
   },
 };

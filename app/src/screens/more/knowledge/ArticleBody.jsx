@@ -28,7 +28,11 @@ const RULES = {
   link,
   blocklink: link,
   image: () => null,
-  textgroup: ({ key }, children) => <Text key={key}>{children}</Text>,
+  textgroup: ({ key }, children, parents, styles) => (
+    <Text key={key} style={styles.textgroup}>
+      {children}
+    </Text>
+  ),
   ...Object.fromEntries(HEADINGS.map(name => [name, heading])),
 };
 
@@ -42,6 +46,7 @@ function stylesFor(language) {
   };
   return {
     body: { ...face('body'), color: colors.body },
+    textgroup: { flexShrink: 1 },
     strong: face('strong'),
     link: { color: colors.primary, textDecorationLine: 'underline' },
     list_item: { marginBottom: space.xs },
