@@ -1,7 +1,9 @@
 import { Problem } from '../common/problem.js';
 import { field, joi } from '../common/schema.js';
+import { VITALS } from '../vitals/kinds.js';
 
-export const UNIT_CHOICES = { glucose: ['mg/dL', 'mmol/L'], weight: ['kg', 'lb'] };
+/** A unit that is not chosen, or null, follows the latest reading. */
+export const UNIT_CHOICES = { glucose: VITALS.glucose.units, weight: VITALS.weight.units };
 
 /** The notification topics that a member may silence. Health alerts are not among them. */
 export const MUTABLE_TOPICS = ['claims', 'approvals', 'callbacks', 'care', 'forms'];
@@ -16,8 +18,8 @@ function refuseAlerts(topics) {
 
 export const preferencesSchema = joi.object({
   units: joi.object({
-    glucose: field.oneOf(UNIT_CHOICES.glucose),
-    weight: field.oneOf(UNIT_CHOICES.weight),
+    glucose: field.oneOf(UNIT_CHOICES.glucose).allow(null),
+    weight: field.oneOf(UNIT_CHOICES.weight).allow(null),
   }),
   muted: joi.array().items(field.text(40)).max(40).custom(refuseAlerts),
 });

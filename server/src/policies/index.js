@@ -1,6 +1,7 @@
 import { formatDate } from '@rafiq/rules/common/dates';
 import { field, joi } from '@rafiq/rules/common/schema';
 import { sql } from 'kysely';
+import { remainingCover } from '../benefits/queries.js';
 import { ofRecord, staff } from '../core/access.js';
 import { anyOf } from '../core/db/sql.js';
 import { listQuery, wholeList } from '../core/page.js';
@@ -31,7 +32,7 @@ const membersImported = ({ db, today }, changes) =>
   `.execute(db);
 
 /** Newest first. A change that befell several of these members at once is one entry. */
-async function historyOf({ db, t, language }, memberIds, policyNo) {
+async function historyOf({ db, translate }, memberIds, policyNo) {
   const same = ['policyNo', 'date', 'kind', 'was', 'became'];
   const rows = await db
     .selectFrom('coverHistory')
@@ -43,13 +44,22 @@ async function historyOf({ db, t, language }, memberIds, policyNo) {
     .orderBy('date', 'desc')
     .orderBy(sql`max(seq)`, 'desc')
     .execute();
-  return rows.map(row => {
+  const describe = (row, language) => {
     const date = ENDS_ON_A_DATE.includes(row.kind) && formatDate(row.became, language);
-    return { ...row, change: t(`history.${row.kind}`, { ...row, date }) };
-  });
+    return translate[language](`history.${row.kind}`, { ...row, date });
+  };
+  return rows.map(row => ({ ...row, change: describe(row, 'en'), changeAr: describe(row, 'ar') }));
 }
 
 const routes = [
+  {
+    method: 'GET',
+    url: '/policies/:id/benefits',
+    summary: 'The Table of Benefits of one policy period, past or present',
+    access: ofRecord('covers'),
+    query: listQuery(),
+    handler: async ({ db, record }) => wholeList(await remainingCover(db, record)),
+  },
   {
     method: 'GET',
     url: '/policies/:id/history',

@@ -1,0 +1,30 @@
+export default {
+  forms: {
+    title: { en: 'Forms', ar: 'النماذج' },
+    hint: { en: 'Fill in and send without paper', ar: 'عبّئها وأرسلها دون ورق' },
+    one: { en: 'Form', ar: 'النموذج' },
+    stage: {
+      new: { en: 'To fill in', ar: 'بانتظار التعبئة' },
+      started: { en: 'Draft', ar: 'مسودة' },
+      submitted: { en: 'Submitted', ar: 'تم الإرسال' },
+    },
+    due: { en: 'Due {{date}}', ar: 'آخر موعد {{date}}' },
+    overdue: { en: 'Was due {{date}}', ar: 'كان آخر موعد {{date}}' },
+    sentOn: { en: 'Sent on {{date}}', ar: 'أُرسل في {{date}}' },
+    answered: { en: 'Answered', ar: 'الإجابات' },
+    progress: { en: '{{done}} of {{all}}', ar: '{{done}} من {{all}}' },
+    optional: { en: '{{label}} (optional)', ar: '{{label}} (اختياري)' },
+    noAnswer: { en: 'Not answered', ar: 'بلا إجابة' },
+    clear: { en: 'Clear the answer', ar: 'مسح الإجابة' },
+    saveDraft: { en: 'Save draft', ar: 'حفظ المسودة' },
+    draftSaved: { en: 'Draft saved', ar: 'حُفظت المسودة' },
+    submit: { en: 'Submit', ar: 'إرسال' },
+    submitted: { en: 'Form submitted', ar: 'أُرسل النموذج' },
+    none: { en: 'No forms to fill in', ar: 'لا توجد نماذج للتعبئة' },
+    noneHint: {
+      en: 'When we or your care team need one, it appears here.',
+      ar: 'يظهر النموذج هنا عندما نطلبه نحن أو فريق رعايتك.',
+    },
+  },
+  writes: { form: { en: 'Form', ar: 'نموذج' } },
+};

@@ -1,0 +1,38 @@
+import { leftToRight } from '@rafiq/rules/common/input';
+import Card from '../../../components/common/Card';
+import Pairs from '../../../components/common/Pairs';
+import Pill from '../../../components/common/Pill';
+import { useFamily } from '../../../hooks/useFamily';
+import { useText } from '../../../hooks/useText';
+
+const TONES = { active: 'done', upcoming: 'waiting', suspended: 'refused', expired: 'neutral' };
+
+const PolicyCard = ({ policy, onPress }) => {
+  const { t, date, local } = useText();
+  const { members } = useFamily();
+  const tone = TONES[policy.status];
+  const [start, end] = [policy.startDate, policy.endDate].map(day => date(day, 'shortDate'));
+  const covered = members
+    .filter(({ id }) => policy.memberIds.includes(id))
+    .map(member => local(member, 'fullName'))
+    .join(t('policies.separator'));
+  return (
+    <Card
+      strip={tone}
+      title={t('policies.number', { number: leftToRight(policy.policyNo) })}
+      trailing={<Pill tone={tone} label={t(`cards.status.${policy.status}`)} />}
+      onPress={onPress}
+    >
+      <Pairs
+        items={[
+          { label: t('policies.period'), value: t('policies.dates', { start, end }), wide: true },
+          { label: t('cards.class'), value: policy.class },
+          { label: t('cards.tier'), value: policy.networkTier },
+          { label: t('policies.covered'), value: covered, wide: true },
+        ]}
+      />
+    </Card>
+  );
+};
+
+export default PolicyCard;
