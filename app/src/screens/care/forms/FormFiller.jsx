@@ -55,14 +55,21 @@ const FormFiller = ({ assigned, answers, unsent, scrollRef, onSending }) => {
 
   async function send(_, parsed) {
     onSending(true);
-    const outcome = await sendAnswers(assigned, 'submit', parsed.answers, unsent).finally(() => onSending(false));
+    const outcome = await sendAnswers(assigned, 'submit', parsed.answers, unsent).finally(() =>
+      onSending(false),
+    );
     toast.outcome(outcome, t('forms.submitted'));
   }
 
   return (
     <>
       {fields.map(question => (
-        <Question key={question.key} form={form} question={question} onLayout={placeOf(question.key)} />
+        <Question
+          key={question.key}
+          form={form}
+          question={question}
+          onLayout={placeOf(question.key)}
+        />
       ))}
       <SubmitButton form={form} title={t('forms.submit')} onSubmit={send} />
       <Button kind="tinted" title={t('forms.saveDraft')} onPress={saveDraft} />

@@ -50,7 +50,10 @@ const Question = ({ form, question, onLayout }) => {
   const typed = {
     text: { multiline: true },
     // The decimal keypad of an iPhone has no minus sign.
-    number: { keyboardType: question.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad', ltr: true },
+    number: {
+      keyboardType: question.min < 0 ? 'numbers-and-punctuation' : 'decimal-pad',
+      ltr: true,
+    },
   }[question.type];
   return (
     <Card onLayout={onLayout}>

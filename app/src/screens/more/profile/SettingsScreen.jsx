@@ -16,7 +16,7 @@ import Toggle from '../../../components/form/Toggle';
 import { messageOf } from '../../../hooks/useAction';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { notificationsAllowed } from '../../../services/permissions';
+import { askPermission } from '../../../services/permissions';
 import { toast } from '../../../services/toast';
 import SignOutButton from '../security/SignOutButton';
 import { TOPIC_MARKS } from './topics';
@@ -41,7 +41,7 @@ function useChosenPreferences() {
 function useNotificationsAllowed() {
   const [allowed, setAllowed] = useState(true);
   useEffect(() => {
-    const look = () => notificationsAllowed().then(setAllowed);
+    const look = () => askPermission('notifications').then(setAllowed);
     look();
     return onForeground(look);
   }, []);
@@ -52,7 +52,10 @@ const SettingsScreen = () => {
   const { t, language } = useText();
   const { units, muted = [] } = useChosenPreferences();
   const allowed = useNotificationsAllowed();
-  const languages = LANGUAGES.map(lng => ({ value: lng, label: t('common.languageName', { lng }) }));
+  const languages = LANGUAGES.map(lng => ({
+    value: lng,
+    label: t('common.languageName', { lng }),
+  }));
   const toggle = topic => on =>
     save({ muted: on ? muted.filter(other => other !== topic) : [...muted, topic] });
   return (

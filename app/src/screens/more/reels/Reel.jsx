@@ -68,7 +68,12 @@ const Reel = ({ reel, height, near, playing, muted, onMute, onNext }) => {
         <Stack row gap="sm">
           <Stack row grow>
             {Boolean(reel.link) && (
-              <Button kind="light" small title={t('reels.open')} onPress={() => openLink(reel.link)} />
+              <Button
+                kind="light"
+                small
+                title={t('reels.open')}
+                onPress={() => openLink(reel.link)}
+              />
             )}
           </Stack>
           <IconButton
@@ -78,7 +83,12 @@ const Reel = ({ reel, height, near, playing, muted, onMute, onNext }) => {
             onPress={onMute}
           />
           {onNext && (
-            <IconButton icon="chevron-down" color="white" label={t('reels.next')} onPress={onNext} />
+            <IconButton
+              icon="chevron-down"
+              color="white"
+              label={t('reels.next')}
+              onPress={onNext}
+            />
           )}
         </Stack>
       </Stack>
