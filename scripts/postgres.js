@@ -53,7 +53,7 @@ export async function startPostgres(settings = {}) {
     start,
     stop,
     remove() {
-      stop();
+      if (existsSync(join(folder, 'postmaster.pid'))) stop();
       rmSync(folder, { recursive: true });
     },
   };

@@ -15,6 +15,8 @@ export const listSetting = item =>
 export const shared = schema => schema.meta({ shared: true });
 
 const inProduction = schema => schema.when('$production', { is: true, then: joi.required() });
+const httpUrl = () => joi.string().uri({ scheme: ['http', 'https'] });
+const withBucket = schema => schema.when('S3_URL', { is: joi.exist(), then: joi.required() });
 const timeZone = zone =>
   new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
 
@@ -23,10 +25,14 @@ const CORE_SETTINGS = {
   HOST: joi.string().default('0.0.0.0'),
   DATA_DIR: joi.string().default('data'),
   DATABASE_URL: inProduction(joi.string()),
-  DATABASE_POOL: joi.number().integer().min(2).default(10),
+  DATABASE_POOL: joi.number().integer().min(4).default(10),
   SECRET_KEY: inProduction(joi.string().min(32)),
-  SMS_URL: inProduction(joi.string().uri({ scheme: ['http', 'https'] })),
+  SMS_URL: inProduction(httpUrl()),
   SMS_TOKEN: joi.string(),
+  S3_URL: httpUrl(),
+  S3_REGION: joi.string().default('us-east-1'),
+  S3_ACCESS_KEY: withBucket(joi.string()),
+  S3_SECRET_KEY: withBucket(joi.string()),
   LOG_LEVEL: field.oneOf(['silent', 'error', 'warn', 'info']).default('warn'),
   INSURER_NAME: shared(inProduction(joi.string()).default('Palm Mutual (invented)')),
   INSURER_NAME_AR: shared(inProduction(joi.string()).default('تعاونية النخيل (اسم مبتكر)')),
@@ -68,6 +74,8 @@ export function readConfig({ mode, env, features }) {
     ...config,
     mode,
     host: mode === 'demo' ? '127.0.0.1' : config.host,
+    // Invented members' files never go to a bucket that the shell's settings may name for production.
+    s3Url: mode === 'demo' ? undefined : config.s3Url,
     dataDir: resolve(config.dataDir),
     calendar: { timeZone: config.timeZone, weekend: config.weekend, holidays: config.holidays },
     insurer: pick(names.filter(name => settings[name].$_terms.metas.some(meta => meta.shared))),

@@ -15,14 +15,16 @@ async function getMigrations() {
 
 const keyCheckOf = secret => createCrypto(secret).hash('key check', '');
 
-async function markEmptyDatabase(db, { mode, secretKey }) {
+export async function tablesOf(db) {
   const { rows } =
     await sql`select tablename from pg_tables where schemaname = current_schema()`.execute(db);
-  if (rows.some(row => row.tablename === 'installation')) return;
-  if (rows.length)
-    throw new StartError('This database was not created by Rafiq. Give it an empty one.');
+  return rows.map(row => row.tablename);
+}
+
+async function markEmptyDatabase(db, { mode, secretKey }) {
+  if ((await tablesOf(db)).length) return;
   await sql`create table installation (
-    mode text not null, key_check text not null, demo_secret text,
+    mode text not null, key_check text not null, demo_secret text, store_mark uuid,
     demo_seeded boolean not null default false, demo_clock_offset bigint not null default 0
   )`.execute(db);
   const demoSecret = mode === 'demo' ? randomBytes(32).toString('hex') : null;
@@ -32,13 +34,14 @@ async function markEmptyDatabase(db, { mode, secretKey }) {
     .execute();
 }
 
-/** Makes sure that the database is ours and of this mode, migrates it, and gives its record. */
-export async function install(db, config) {
-  const installation = await db.transaction().execute(async trx => {
-    await lock(trx, 'install');
-    await markEmptyDatabase(trx, config);
-    return trx.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
-  });
+/** Makes sure that the database is ours, of this mode and under this key, and gives its record. */
+export async function checkInstallation(db, config) {
+  if (!(await tablesOf(db)).includes('installation')) {
+    throw new StartError(
+      'This database was not created by Rafiq. A first start needs an empty one.',
+    );
+  }
+  const installation = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
   if (installation.mode !== config.mode) {
     throw new StartError(
       `This is a ${installation.mode} database; ${config.mode} mode refuses it.`,
@@ -48,7 +51,20 @@ export async function install(db, config) {
   if (keyCheckOf(secret) !== installation.keyCheck) {
     throw new StartError('SECRET_KEY is not the key that this database was encrypted with.');
   }
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw error;
   return { ...installation, secret };
+}
+
+/** Claims an empty database or checks ours, then migrates it. Processes may do so together. */
+export async function install(db, config) {
+  const installation = await db.transaction().execute(async trx => {
+    await lock(trx, 'install');
+    await markEmptyDatabase(trx, config);
+    return checkInstallation(trx, config);
+  });
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  if (/^corrupted migrations: previously executed/.test(error?.message)) {
+    throw new StartError('This database was upgraded by a newer release of Rafiq. Run that one.');
+  }
+  if (error) throw error;
+  return installation;
 }
