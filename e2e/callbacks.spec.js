@@ -80,6 +80,7 @@ test.describe('on a phone in London', () => {
     await app.choose('Day', 'Tomorrow');
     await app.tap('Move the call');
     await app.see('Tomorrow, 10:00–10:30');
+    await expect(app.page.getByRole('dialog')).toHaveCount(0);
     await app.offline();
     await app.tap('Cancel the call');
     await app.page.getByRole('dialog').waitFor();

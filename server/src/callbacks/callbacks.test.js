@@ -120,7 +120,8 @@ test('asking again gives the open request and keeps the new words; strangers see
   const about = { topic: 'pre_approval', recordId };
   const first = await book(family, about);
   assert.deepEqual([first.recordReference, first.memberId], [reference, family.son.id]);
-  const again = await book(family, { ...about, note: 'I am at the desk' });
+  const again = await book(family, { ...about, note: 'I am at the desk', phone: '0500000009' });
+  assert.deepEqual([again.phone, again.identityCheck], ['+966500000009', true]);
   assert.deepEqual([again.id, again.alreadyOpen], [first.id, true]);
   assert.equal(
     (await staff.get(`/staff/callbacks/${first.id}`)).timeline[1].note,

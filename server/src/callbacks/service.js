@@ -45,6 +45,16 @@ const openRequest = ({ db }, { userId, topic, recordId, aboutId }) =>
     )
     .executeTakeFirst();
 
+/** Asking again keeps the request's place, but a new number is the one to dial. */
+function addDetails(ctx, open, { phone = open.phone, note }, user) {
+  const added = {
+    phone: phone === open.phone ? undefined : phone,
+    note: note === open.note ? undefined : note,
+  };
+  if (!added.phone && !added.note) return open;
+  return change(ctx, open, { phone, identityCheck: phone !== user.phone }, 'askedAgain', added);
+}
+
 /**
  * Books a call, or gives the open one about the same topic and record, marked `alreadyOpen`. The
  * phone and language default to the user's, and the time to as soon as possible.
@@ -58,15 +68,10 @@ export async function requestCallback(ctx, { id = randomUUID(), userId, topic, .
     aboutId: record?.memberId ?? wish.memberId ?? null,
   };
   await lock(ctx.db, `callbacks of ${userId}`);
-  const open = await openRequest(ctx, about);
-  if (open) {
-    const phone = wish.phone === open.phone ? undefined : wish.phone;
-    const note = wish.note === open.note ? undefined : wish.note;
-    if (phone || note) announce(ctx, open, 'askedAgain', { phone, note });
-    return { ...open, alreadyOpen: true };
-  }
-
   const user = await userById(ctx.db, userId);
+  const open = await openRequest(ctx, about);
+  if (open) return { ...(await addDetails(ctx, open, wish, user)), alreadyOpen: true };
+
   const { phone = user.phone, language = user.language, note } = wish;
   const team = teamOf(topic);
   const callback = await ctx.db

@@ -155,6 +155,15 @@ test('the deadline stops for a question, and a late answer is escalated once and
   assert.deepEqual([decided, inTimePct, Math.floor(medianMinutes)], [2, 50, 33]);
 });
 
+test('the answer is due in an hour on a weekend too, and across midnight', async () => {
+  const thursday = addDays(server.today(), (11 - new Date(server.today()).getUTCDay()) % 7);
+  await server.advance((endOfDate(thursday, 'Asia/Riyadh') - services.clock.now()) / MINUTE - 30);
+  const family = await server.family();
+  const pending = await create(family.principal);
+  services.clock.offset += 61 * MINUTE;
+  assert.equal((await read(family, pending)).stage, 'overdue');
+});
+
 test('it is reminded of once, and expires at the insurer’s midnight though no job has run', async () => {
   const family = await server.family();
   const approval = await approve(family.principal, { validTo: inDays(5) });

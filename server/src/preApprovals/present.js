@@ -5,7 +5,7 @@ import { expectedShares } from '@rafiq/rules/preApprovals/share';
 import { daysLeft, isActive, isOverdue, stageOf, statusOn } from '@rafiq/rules/preApprovals/state';
 import { describeDocument } from '@rafiq/rules/reasons/documents';
 import { explainReason } from '@rafiq/rules/reasons/explain';
-import { benefitsOf, presentBenefit } from '../benefits/queries.js';
+import { benefitsOf } from '../benefits/queries.js';
 import { anyOf } from '../core/db/sql.js';
 import { timelinesOf } from '../core/timeline.js';
 
@@ -35,13 +35,22 @@ export function summaryOf({ now, today }, row) {
   };
 }
 
+const termsOf = ({ id, name, nameAr, copayPct, remaining, currency }) => ({
+  id,
+  name,
+  nameAr,
+  copayPct,
+  remaining: toMajor(remaining, currency),
+  currency,
+});
+
 function presentLine(line, { benefit, share }) {
   const amount = minor => (benefit && minor != null ? toMajor(minor, benefit.currency) : null);
   return {
     ...line,
     leftQty: leftOf(line),
     explanation: explainReason(line.reason),
-    benefit: benefit ? presentBenefit(benefit) : null,
+    benefit: benefit ? termsOf(benefit) : null,
     unitPrice: amount(line.unitPrice),
     expectedShare: amount(share),
   };

@@ -149,6 +149,7 @@ export function askForInformation(ctx, preApproval, infoRequest) {
     {
       event: infoRequest.from === 'member' ? 'askedMember' : 'askedProvider',
       text: infoRequest.question,
+      textAr: infoRequest.questionAr,
     },
   );
 }

@@ -113,6 +113,7 @@ export default [
     joi.object({
       from: field.oneOf(['provider', 'member']).default('provider'),
       question: field.text(500).required().description('The member will read it'),
+      questionAr: field.text(500),
       documents: joi.array().items(field.oneOf(DOCUMENT_CODES)).unique().default([]),
     }),
   ),

@@ -26,8 +26,9 @@ const PreApprovalCard = ({ preApproval }) => {
               <Text variant="row" numberOfLines={2}>
                 {services.join(t('preApprovals.comma'))}
               </Text>
-              <Text variant="small">
-                {local(preApproval, 'providerName')} · {leftToRight(preApproval.reference)}
+              <Text variant="small">{local(preApproval, 'providerName')}</Text>
+              <Text variant="small" color="muted">
+                {leftToRight(preApproval.reference)}
               </Text>
             </Stack>
             <Icon name="chevron-right" color="muted" />

@@ -69,12 +69,12 @@ const Claims = ({ preApproval: { id, memberId, claims, providerName }, canClaim 
 };
 
 const History = ({ timeline }) => {
-  const { t, date } = useText();
-  const steps = timeline.map(({ event, at, text, claim, validTo }) => ({
+  const { t, date, local } = useText();
+  const steps = timeline.map(({ event, at, claim, validTo, ...words }) => ({
     ...LOOKS[event],
     at,
     title: t(`preApprovals.step.${event}`, { claim: claim && leftToRight(claim) }),
-    detail: validTo ? t('preApprovals.until', { date: date(validTo) }) : text,
+    detail: validTo ? t('preApprovals.until', { date: date(validTo) }) : local(words, 'text'),
   }));
   return (
     <Card title={t('preApprovals.history')} icon="history">

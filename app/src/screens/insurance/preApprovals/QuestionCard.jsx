@@ -43,7 +43,7 @@ const QuestionCard = ({ preApproval: { id, memberId, infoRequest } }) => {
   const member = useFamily().memberOf(memberId);
   const path = `/pre-approvals/${id}/reply`;
   const unsent = useUnsent('preApprovalReply').find(write => write.path === path);
-  const { from, question, documents } = infoRequest;
+  const { from, documents } = infoRequest;
   const canReply = from === 'member' && !unsent;
   return (
     <>
@@ -53,7 +53,7 @@ const QuestionCard = ({ preApproval: { id, memberId, infoRequest } }) => {
         )}
         icon="message-question-outline"
       >
-        <Text>{question}</Text>
+        <Text>{local(infoRequest, 'question')}</Text>
         {documents.map(document => (
           <Pill key={document.code} icon="file-document-outline" label={local(document)} />
         ))}

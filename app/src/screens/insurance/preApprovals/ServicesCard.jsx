@@ -49,7 +49,7 @@ const Service = ({ line, active }) => {
       )}
       {active && verdict !== 'refused' && (
         <Text variant="small">
-          {expectedShare !== null &&
+          {expectedShare > 0 &&
             `${t('preApprovals.lineShare', { amount: money(expectedShare, benefit.currency) })} `}
           {terms ?? t('preApprovals.noBenefit')}
         </Text>

@@ -50,7 +50,7 @@ export default {
     },
     usedOf: { en: '{{used}} of {{approved}} used', ar: 'المستخدم {{used}} من {{approved}}' },
     left: { en: '{{left}} left', ar: 'المتبقي {{left}}' },
-    lineShare: { en: 'You pay about {{amount}}.', ar: 'تدفع نحو {{amount}}.' },
+    lineShare: { en: 'You pay about {{amount}} in all.', ar: 'تدفع إجمالًا نحو {{amount}}.' },
     copay: {
       en: '{{percent}} copay under {{benefit}}, which has {{remaining}} left.',
       ar: 'نسبة التحمل {{percent}} ضمن «{{benefit}}»، والمتبقي منها {{remaining}}.',

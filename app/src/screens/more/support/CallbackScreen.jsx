@@ -45,13 +45,13 @@ const Standing = ({ callback }) => {
 const History = ({ timeline }) => {
   const { t, date } = useText();
   const { hours } = useWindowText();
-  const detailOf = ({ event, windowStart, windowEnd, note }) =>
+  const detailOf = ({ event, windowStart, windowEnd, note, phone }) =>
     windowEnd
       ? t(event === 'noAnswer' ? 'callbacks.nextTry' : 'callbacks.bookedFor', {
           day: date(windowEnd, 'dayMonth'),
           hours: hours(windowStart, windowEnd),
         })
-      : note;
+      : [phone && leftToRight(formatPhone(phone)), note].filter(Boolean).join('\n');
   const steps = timeline.map(step => ({
     ...LOOKS[step.event],
     at: step.at,

@@ -6,7 +6,7 @@ import { openLink } from '../../../navigation/links';
 import { RECORD_PATHS, TOPIC_ICONS } from './looks';
 
 /** What a call is about. With `opens`, it leads to that claim or pre-approval. */
-const RecordRow = ({ topic, recordId, recordReference, opens }) => {
+const RecordRow = ({ topic, recordId, recordReference, memberId, opens }) => {
   const { t } = useText();
   const path = recordId && RECORD_PATHS[topic] && `${RECORD_PATHS[topic]}/${recordId}`;
   const { data } = useApi(`/${path}`, {}, { enabled: Boolean(path) && !recordReference });
@@ -18,7 +18,7 @@ const RecordRow = ({ topic, recordId, recordReference, opens }) => {
         .filter(Boolean)
         .join(' · ')}
       subtitle={recordId && t('callbacks.carried')}
-      onPress={opens && path ? () => openLink(`rafiq://${path}`) : undefined}
+      onPress={opens && path ? () => openLink(`rafiq://${path}?memberId=${memberId}`) : undefined}
     />
   );
 };

@@ -9,7 +9,7 @@ export default {
       en: 'Request a callback, or write on WhatsApp',
       ar: 'اطلب اتصالًا أو راسلنا عبر واتساب',
     },
-    weCall: { en: 'No queue. We call you.', ar: 'لا حاجة للانتظار، نحن نتصل بك' },
+    weCall: { en: 'No waiting on hold. We call you.', ar: 'لا حاجة للانتظار، نحن نتصل بك' },
     opening: { en: 'Working days, {{from}} to {{to}}', ar: 'أيام العمل من {{from}} إلى {{to}}' },
     yourZone: { en: 'Times are in your phone’s time zone.', ar: 'الأوقات حسب توقيت هاتفك.' },
     whatsApp: { en: 'Open WhatsApp', ar: 'افتح واتساب' },
