@@ -14,6 +14,6 @@ module.exports = {
     ...Object.fromEntries(standIns.map(([name, path]) => [`^${name}$`, path])),
     '/filePart$': '<rootDir>/src/services/filePart.web.js',
   },
-  setupFiles: ['fake-indexeddb/auto', './__tests__/setup.js'],
+  setupFiles: ['fake-indexeddb/auto', './__tests__/support/setup.js'],
   testTimeout: 120_000,
 };

@@ -47,7 +47,14 @@ export async function startTestServer({ now = START, env, seeded } = {}) {
   const server = await createServer({
     mode: 'demo',
     inMemory: true,
-    env: { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: await createDatabase(), ...env },
+    env: {
+      PORT: '0',
+      RATE_LIMIT_USER: '1000000',
+      RATE_LIMIT_ADDRESS: '1000000',
+      DATA_DIR: dataDir,
+      DATABASE_URL: await createDatabase(),
+      ...env,
+    },
     overrides: { onError: (error, what) => console.error(what, error) },
   });
   const { app, services } = server;

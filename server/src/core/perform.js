@@ -3,6 +3,7 @@ import { check } from '@rafiq/rules/common/schema';
 import { authorize, owns } from './access.js';
 import { lock } from './db/sql.js';
 import { badFields, conflict, Refusal } from './errors.js';
+import { subjectOf, subjectsRead } from './subjects.js';
 import { write } from './write.js';
 
 function validated(operation, ctx, input) {
@@ -56,17 +57,12 @@ async function createOnce(ctx, { creates, handler }) {
   return handler({ ...ctx, id: id ?? randomUUID() });
 }
 
-const subjectOf = ({ record, member, params, query }, answer) => ({
-  subjectId: record?.id ?? answer?.id,
-  memberId:
-    member?.id ?? record?.memberId ?? answer?.memberId ?? query?.memberId ?? params?.memberId,
-});
-
 async function performRead(operation, ctx, action) {
   Object.assign(ctx, await authorize(ctx, operation.access, false));
   const answer = await operation.handler(ctx);
   if (ctx.actor.kind === 'staff' && operation.audited !== false) {
-    await write(ctx, ({ audit }) => audit(action, subjectOf(ctx, answer)));
+    const subjects = await subjectsRead(ctx, answer);
+    await write(ctx, ({ audit }) => subjects.forEach(subject => audit(action, subject)));
   }
   return answer;
 }

@@ -10,6 +10,7 @@ async function answerEvent(services, socket, operation, body) {
   try {
     // The token was good when the socket opened; from then on only the sign-in must last.
     const actor = await services.identify.member(services, token, { at: socket.data.openedAt });
+    await services.limit({ actor, routeOptions: {} });
     return await perform(operation, createContext(services, { actor, language }), { body });
   } catch (error) {
     const refusal = toRefusal(error);

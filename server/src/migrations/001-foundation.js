@@ -123,6 +123,7 @@ export const up = script(`
     data jsonb
   );
   create index on audit (subject_id, id) where subject_id is not null;
+  create index on audit (member_id, id) where member_id is not null;
 
   create table timeline (
     seq bigint generated always as identity,

@@ -7,7 +7,8 @@ import { PushGateway } from '../../services/push';
 
 const ignore = () => {};
 
-const linkOf = ({ link, memberId }) =>
+/** A notification's link, made to switch to its member. */
+export const linkOf = ({ link, memberId }) =>
   link && memberId && !link.includes('memberId=')
     ? `${link}${link.includes('?') ? '&' : '?'}memberId=${memberId}`
     : (link ?? undefined);

@@ -4,14 +4,25 @@ import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { errorBody, notFound, toRefusal } from '../errors.js';
 import { languageOf } from '../i18n.js';
+import { createLimit } from './limits.js';
 import { openApiOptions } from './openapi.js';
 import { addRoute } from './routes.js';
+
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 
 export const createApp = config =>
   Fastify({
     logger: { level: config.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: 64 * 1024,
+    requestTimeout: 10 * 60_000,
+    trustProxy: (address, hop) => hop < config.proxyHops,
   });
 
 /** Adds the API to a Fastify instance: each feature's plugin and routes, and the error format. */
@@ -22,6 +33,7 @@ export async function mountApi(app, services) {
       services.onError(error, `${request.method} ${request.routeOptions.url} failed`);
     }
     const t = services.translate[languageOf(request.headers['accept-language'])];
+    if (refusal.retryAfter) reply.header('retry-after', refusal.retryAfter);
     reply.code(refusal.status).send(errorBody(refusal, t));
   };
   app.setErrorHandler(refuse);
@@ -29,10 +41,11 @@ export async function mountApi(app, services) {
   app.decorateRequest('actor');
   app.addHook('onRequest', (request, reply, done) => {
     // The app sets its countdowns by this, so a phone with a wrong clock still shows true ones.
-    reply.header('server-time', services.clock.now().getTime()).header('cache-control', 'no-store');
+    reply.header('server-time', services.clock.now().getTime()).headers(HEADERS);
     done();
   });
 
+  services.limit = await createLimit(app, services.config);
   await app.register(multipart);
   await app.register(swagger, openApiOptions);
   for (const feature of services.features) await feature.plugin?.(app, services);

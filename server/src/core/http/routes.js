@@ -17,13 +17,14 @@ const namesNothing = params =>
 
 /** Runs before the body is read, so that a stranger's upload is never taken in. */
 async function authenticate(services, { access }, request) {
-  if (access.kind === 'anyone') return;
+  if (access.kind === 'anyone') return services.limit(request);
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
   request.actor = await services.identify[access.kind === 'staff' ? 'staff' : 'member'](
     services,
     token,
   );
   checkRole(access, request.actor);
+  await services.limit(request);
 }
 
 async function answer(services, operation, request, reply) {

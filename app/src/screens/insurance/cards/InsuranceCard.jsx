@@ -8,7 +8,7 @@ import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 
-const TONES = { active: 'done', upcoming: 'waiting', suspended: 'refused', expired: 'refused' };
+export const COVER_TONES = { active: 'done', upcoming: 'waiting', suspended: 'refused', expired: 'refused' };
 
 /** A member's card. `brief` leaves out the policy's details; `children` are its buttons. */
 const InsuranceCard = ({ card, brief, children }) => {
@@ -25,7 +25,7 @@ const InsuranceCard = ({ card, brief, children }) => {
             {local(insurer, 'insurerName')}
           </Text>
         </Stack>
-        <Pill tone={TONES[status]} label={t(`cards.status.${status}`)} />
+        <Pill tone={COVER_TONES[status]} label={t(`cards.status.${status}`)} />
       </Stack>
       <Text variant="title" color="white">
         {local(card, 'fullName')}
