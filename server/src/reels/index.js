@@ -113,8 +113,8 @@ function plugin(app, { db, store }) {
 const texts = {
   errors: {
     videoUnplayable: {
-      en: 'This is not a complete MP4 file with H.264 video. Export it in that format.',
-      ar: 'هذا ليس ملف MP4 كاملًا بترميز H.264. صدّره بهذه الصيغة.',
+      en: 'This is not a complete MP4 file with 8-bit H.264 video. Export it in that format, unfragmented.',
+      ar: 'هذا ليس ملف MP4 كاملًا بترميز H.264 وعمق 8 بت. صدّره بهذه الصيغة دون تجزئة.',
     },
   },
 };

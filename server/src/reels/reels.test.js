@@ -54,7 +54,13 @@ test('a video is served whole and by any range, across its stored parts', async 
 test('members get the reels of their language, and a file that would not play is refused', async () => {
   const clip = await readFile(CLIP);
   const otherCodec = Buffer.from(clip.toString('latin1').replace('avcC', 'hvcC'), 'latin1');
-  for (const bytes of [clip.subarray(0, 9000), otherCodec, Buffer.from('not a video at all')]) {
+  const tenBit = Buffer.from(clip).fill(110, clip.indexOf('avcC') + 5, clip.indexOf('avcC') + 6);
+  for (const bytes of [
+    clip.subarray(0, 9000),
+    otherCodec,
+    tenBit,
+    Buffer.from('not a video at all'),
+  ]) {
     assert.equal((await publish(bytes, 'ar')).body.error.code, 'videoUnplayable');
   }
   await server.office('reels', 'add', fileURLToPath(CLIP), '--lang', 'ar', '--title', 'امشِ');

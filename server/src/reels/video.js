@@ -2,6 +2,8 @@ import { Problem } from '@rafiq/rules/common/problem';
 
 // The store encrypts whole files, so a video is kept in parts and a range reads only its own.
 const PART = 256 * 1024;
+// H.264's profiles above this one are 10-bit or 4:2:2 and up, which most phones cannot decode.
+const HIGH_PROFILE = 100;
 
 const keyOf = (id, part) => `reels/${id}/${part}`;
 const partsOf = size => Array.from({ length: Math.ceil(size / PART) }, (_, part) => part);
@@ -48,7 +50,9 @@ export function durationOf(bytes) {
   boxIn(bytes, 'mdat');
   const movie = boxIn(bytes, 'moov');
   const header = boxIn(movie, 'mvhd');
-  if (header.length < 32 || !movie.includes('avcC')) throw new Problem('videoUnplayable');
+  const codec = movie.indexOf('avcC');
+  const playable = codec >= 0 && movie[codec + 5] <= HIGH_PROFILE;
+  if (header.length < 32 || !playable) throw new Problem('videoUnplayable');
   const seconds = header[0]
     ? Number(header.readBigUInt64BE(24)) / header.readUInt32BE(20)
     : header.readUInt32BE(16) / header.readUInt32BE(12);

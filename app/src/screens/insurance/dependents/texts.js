@@ -18,7 +18,7 @@ export default {
     title: { en: 'Consent needed', ar: 'الموافقة مطلوبة' },
     why: {
       en: '{{name}} is an adult, so you can see these records but not change them. Once they agree, you can file claims, book care and add readings for them. The urgent doctor needs no consent.',
-      ar: 'لأن عمر {{name}} 18 عامًا فأكثر، يمكنك الاطلاع على السجلات دون تعديلها. بعد الموافقة يمكنك تقديم المطالبات وحجز المواعيد وإضافة القراءات. أما طبيب الحالات العاجلة فلا يحتاج إلى موافقة.',
+      ar: '{{name}} من التابعين البالغين، لذا يمكنك الاطلاع على السجلات دون تعديلها. بعد الموافقة يمكنك تقديم المطالبات وحجز المواعيد وإضافة القراءات. أما طبيب الحالات العاجلة فلا يحتاج إلى موافقة.',
     },
     how: {
       en: 'We send a code to their own phone, ending {{ending}}. If they agree, they give it to you.',
