@@ -60,6 +60,7 @@ async function decide(ctx, claim, figures) {
     event: changes.appealStatus ? `appeal_${changes.appealStatus}` : decision,
     amount: toMajor(breakdown.payable, payoutCurrency),
     currency: payoutCurrency,
+    reason,
   });
 }
 

@@ -7,7 +7,7 @@ import { localized } from '@rafiq/rules/common/translations';
 import { conflict } from '../core/errors.js';
 import { renderPdf } from '../core/pdf/index.js';
 
-const TONES = { payable: 'success', copay: 'primary', ineligible: 'danger', overLimit: 'warning' };
+const TONES = { payable: 'success', copay: 'primary', ineligible: 'danger', overLimit: 'muted' };
 
 /** The explanation of benefits of a claim, as `detailOf` gives it, in the request's language. */
 export function explanationPdf(ctx, claim) {

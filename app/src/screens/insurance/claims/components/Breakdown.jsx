@@ -9,16 +9,16 @@ const FILLS = {
   payable: colors.success,
   copay: colors.primarySoft,
   ineligible: colors.danger,
-  overLimit: colors.warning,
+  overLimit: colors.label,
 };
 
-const Line = ({ label, amount, part, total }) => (
+const Line = ({ label, amount, part, total, color = 'heading' }) => (
   <Stack row wrap gap="sm" accessible>
     {part && <View style={[styles.dot, { backgroundColor: FILLS[part] }]} />}
     <Text variant={total ? 'row' : 'strong'} style={styles.label}>
       {label}
     </Text>
-    <Text variant={total ? 'section' : 'strong'} color={total ? 'success' : 'heading'}>
+    <Text variant={total ? 'section' : 'strong'} color={color}>
       {amount}
     </Text>
   </Stack>
@@ -58,7 +58,13 @@ const Breakdown = ({ claim, brief }) => {
         </Stack>
       ))}
       <View style={styles.rule} />
-      <Line total part="payable" label={payable.label} amount={amountOf(payable)} />
+      <Line
+        total
+        color={payable.amount ? 'success' : undefined}
+        part="payable"
+        label={payable.label}
+        amount={amountOf(payable)}
+      />
     </Stack>
   );
 };

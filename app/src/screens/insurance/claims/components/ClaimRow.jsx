@@ -42,7 +42,7 @@ const ClaimRow = ({ claim }) => {
       icon={ICONS[claim.type]}
       tone={tone}
       title={claim.providerName}
-      subtitle={`${leftToRight(claim.reference)} · ${date(claim.serviceDate, 'shortDate')}`}
+      subtitle={`${date(claim.serviceDate, 'shortDate')} · ${leftToRight(claim.reference)}`}
       trailing={figures}
       onPress={() => openLink(`rafiq://claims/${id}?memberId=${memberId}`)}
     >

@@ -7,6 +7,7 @@ import { useSettled } from '../../../../hooks/useSettled';
 import { useText } from '../../../../hooks/useText';
 
 const MOST = 3;
+const MOST_UNASKED = 2;
 
 /** Any name can be typed. The patient's earlier providers are suggested first, then the network's. */
 const ProviderField = ({ form, label }) => {
@@ -24,7 +25,7 @@ const ProviderField = ({ form, label }) => {
   ];
   const options = names
     .filter(([name], index) => names.findIndex(([other]) => other === name) === index)
-    .slice(0, MOST)
+    .slice(0, typed ? MOST : MOST_UNASKED)
     .map(([value, icon]) => ({ value, label: value, icon }));
   const choose = name => form.setValue('providerName', name, { shouldValidate: true });
 
