@@ -29,3 +29,4 @@ export const requestNotifications = async () => ({
   settings: {},
 });
 export const openSettings = async page => void phone.record('settings', { page });
+export const checkNotifications = requestNotifications;

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkNotifications,
   openSettings,
   PERMISSIONS,
   request,
@@ -29,5 +30,8 @@ const ASKERS = {
 
 /** Asks for `camera`, `microphone`, `location` or `notifications`. Gives whether it is allowed. */
 export const askPermission = name => ASKERS[name]();
+
+/** Never asks. */
+export const notificationsAllowed = async () => allows((await checkNotifications()).status);
 
 export const openPhoneSettings = () => openSettings('application');

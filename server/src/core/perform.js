@@ -6,7 +6,15 @@ import { badFields, conflict, Refusal } from './errors.js';
 import { subjectOf, subjectsRead } from './subjects.js';
 import { write } from './write.js';
 
+const MOST_DEPTH = 16;
+
+const isDeeperThan = (depth, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 || Object.values(value).some(inner => isDeeperThan(depth - 1, inner)));
+
 function validated(operation, ctx, input) {
+  if (!operation.file && isDeeperThan(MOST_DEPTH, input.body)) throw new Refusal(400, 'unreadable');
   const parts = {};
   for (const part of ['query', 'body']) {
     if (!operation[part]) continue;

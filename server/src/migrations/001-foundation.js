@@ -146,7 +146,7 @@ export const up = script(`
     link text,
     created_at timestamptz not null,
     delivered_at timestamptz,
-    primary key (user_id, seq)
+    primary key (user_id, created_at, seq)
   );
 
   create table idempotency (

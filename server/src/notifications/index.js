@@ -21,7 +21,7 @@ const routes = [
           .where('userId', '=', actor.id)
           .$if(Boolean(query.undelivered), select => select.where('deliveredAt', 'is', null)),
         query,
-        { by: ['seq'], present: row => presentNotification(translate, row) },
+        { by: ['createdAt', 'seq'], present: row => presentNotification(translate, row) },
       ),
   },
   {

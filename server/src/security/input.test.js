@@ -35,7 +35,7 @@ function* spoiled(input, keys, values) {
     const withValue = value =>
       Object.assign(Array.isArray(input) ? [...input] : { ...input }, { [key]: value });
     yield* values.map(withValue);
-    if (typeof input[key] !== 'object') continue;
+    if (!input[key] || typeof input[key] !== 'object') continue;
     for (const inner of spoiled(input[key], Object.keys(input[key]), values))
       yield withValue(inner);
   }

@@ -63,7 +63,7 @@ export default {
     readOnly: { en: 'View only', ar: 'للاطلاع فقط' },
     readOnlyHint: {
       en: '{{name}} is an adult. You can see these records, and change them once they consent.',
-      ar: 'لأن عمر {{name}} 18 عامًا فأكثر، يمكنك الاطلاع على السجلات، ولا تعدّلها إلا بعد الموافقة.',
+      ar: '{{name}} من التابعين البالغين: يمكنك الاطلاع على السجلات، ولا تعدّلها إلا بعد الموافقة.',
     },
     askConsent: { en: 'Ask for consent', ar: 'اطلب الموافقة' },
   },
