@@ -158,7 +158,10 @@ export function reviewReadings({ readings, known = [], alerts = [], now, age, us
   const old = new Set(known);
   const all = [...known, ...readings];
   for (const rule of THRESHOLD_RULES) {
-    if (!readings.some(reading => seenBy(rule, reading))) continue;
+    const canEnd = alerts.some(({ kind }) => kind === rule.kind);
+    const matters = reading =>
+      seenBy(rule, reading) && (canEnd || rule.judge(reading, [], age) !== IN_RANGE);
+    if (!readings.some(matters)) continue;
     const episodes = new Episodes(rule, { alerts, now, age, usual });
     const late = [];
     for (const verdict of verdicts(rule, all, age)) {

@@ -7,6 +7,7 @@ import { RISK_MEMORY, riskScore, riskTrend } from '@rafiq/rules/vitals/risk';
 import { sql } from 'kysely';
 import { json } from '../core/db/sql.js';
 import { readingsBetween } from '../vitals/readings.js';
+import { addingToRollups } from '../vitals/rollups.js';
 import { spanOfDays } from '../vitals/series.js';
 
 const RISK_HISTORY_DAYS = 90;
@@ -74,9 +75,12 @@ export function riskOf({ context, alerts, riskHistory, today }) {
   return { ...risk, trend: riskTrend(risk.score, compared?.score), compared, history };
 }
 
-export function saveRecord({ db, now }, record) {
+/** Stores the twin and the day's risk, and in the same round trip rolls up the `added` readings. */
+export function saveRecord(ctx, record, added) {
+  const { db, now } = ctx;
   const { member, twin, lastDeviceAt } = record;
   return sql`
+    with rolled_up as (${addingToRollups(ctx, member.id, added)})
     insert into twins (member_id, state, risk_history, last_device_at, updated_at)
     values (${member.id}, ${json(twin)}, ${json(riskOf(record).history)}, ${lastDeviceAt}, ${now})
     on conflict (member_id) do update set state = excluded.state, updated_at = excluded.updated_at,

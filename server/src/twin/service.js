@@ -17,7 +17,7 @@ import {
   readingsAround,
   readingsBetween,
 } from '../vitals/readings.js';
-import { addToRollups, clearRollups } from '../vitals/rollups.js';
+import { addingToRollups, clearRollups } from '../vitals/rollups.js';
 import { spanOfDays } from '../vitals/series.js';
 import { checkBatch, planBatch } from './batch.js';
 import { loadRecord, saveRecord } from './record.js';
@@ -36,7 +36,7 @@ async function without(ctx, record, readings) {
   const remaining = await readingsBetween(ctx.db, member.id, kind, span);
   await clearRollups(ctx.db, member.id, kind, [...days]);
   const onThoseDays = remaining.filter(({ at }) => days.has(dayNumber(at, timeZone)));
-  await addToRollups(ctx, member.id, onThoseDays);
+  await addingToRollups(ctx, member.id, onThoseDays).execute(ctx.db);
   // A step total is replaced all day long, and no alert rests on one alone.
   if (kind === 'steps') return { ...record, twin: replaceDays(twin, readings, remaining, context) };
   const result = dropReadings({ twin, readings, remaining, alerts }, context);
@@ -90,7 +90,6 @@ async function revise(ctx, member, { fresh = [], removed = [] }) {
   }
 
   const added = await insertReadings(ctx.db, member.id, fresh);
-  await addToRollups(ctx, member.id, added);
   const neighbours = await neighboursOf(ctx.db, member.id, record.twin, added);
   const result = takeBatch({ ...record, readings: added, neighbours }, record.context);
   const alerts = applied(record.alerts, result);
@@ -99,7 +98,7 @@ async function revise(ctx, member, { fresh = [], removed = [] }) {
     Number(record.lastDeviceAt),
   );
   const lastDeviceAt = heard ? new Date(heard) : null;
-  await saveRecord(ctx, { ...record, twin: result.twin, alerts, lastDeviceAt });
+  await saveRecord(ctx, { ...record, twin: result.twin, alerts, lastDeviceAt }, added);
   const changes = changesBetween(before, alerts);
   await storeAlerts(ctx, member, changes);
   await settleGoals(ctx, member, record.goals, { added, removed });

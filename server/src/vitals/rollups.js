@@ -59,10 +59,9 @@ function rollupsOf(readings, timeZone) {
   );
 }
 
-/** Adds newly stored readings to their rollups. */
-export async function addToRollups({ db, config }, memberId, readings) {
-  if (!readings.length) return;
-  await sql`
+/** The statement that adds newly stored readings to their rollups. */
+export const addingToRollups = ({ config }, memberId, readings) =>
+  sql`
     insert into rollups as old
     select ${memberId}, * from json_to_recordset(${json(rollupsOf(readings, config.timeZone))}) as r (
       series text, minutes integer, bucket integer, n integer,
@@ -72,10 +71,9 @@ export async function addToRollups({ db, config }, memberId, readings) {
       n = old.n + excluded.n, sum = old.sum + excluded.sum, sum2 = old.sum2 + excluded.sum2,
       min = least(old.min, excluded.min), max = greatest(old.max, excluded.max),
       min2 = least(old.min2, excluded.min2), max2 = greatest(old.max2, excluded.max2)
-  `.execute(db);
-}
+  `;
 
-/** Empties a vital's rollups on some days, to be filled again by `addToRollups`. */
+/** Empties a vital's rollups on some days, to be filled again by `addingToRollups`. */
 export function clearRollups(db, memberId, kind, days) {
   const perDay = DAILY / FINE;
   const fine = days.flatMap(day => Array.from({ length: perDay }, (_, i) => day * perDay + i));
