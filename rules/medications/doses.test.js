@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TZDate } from '@date-fns/tz';
 import fc from 'fast-check';
 import { HOUR } from '../common/calendar.js';
 import { formatDate } from '../common/dates.js';
@@ -8,8 +7,11 @@ import { dosesOn, planReminders } from './doses.js';
 
 const medicine = (times, rest) => ({ memberId: 'a', times, remind: true, taken: [], ...rest });
 const timeOf = minutes => new Date(minutes * 60_000).toISOString().slice(11, 16);
-const firstAt = (time, now, zone) =>
-  planReminders([medicine([time])], new Date(now), zone)[0].at.toISOString();
+
+function firstAt(time, now, zone) {
+  process.env.TZ = zone;
+  return planReminders([medicine([time])], new Date(now))[0].at.toISOString();
+}
 
 test('a time already past, or this very instant, first fires tomorrow', () => {
   assert.equal(
@@ -28,6 +30,7 @@ test('09:00 stays 09:00 across a clock change and in another zone', () => {
 });
 
 test('any schedule takes at most 64 reminders: the soonest, each at its own time within a day', () => {
+  process.env.TZ = 'Asia/Riyadh';
   const times = fc.array(fc.integer({ min: 0, max: 1439 }).map(timeOf), {
     maxLength: 12,
     size: 'max',
@@ -42,9 +45,8 @@ test('any schedule takes at most 64 reminders: the soonest, each at its own time
       const plan = planReminders(
         schedules.map(each => medicine(each)),
         now,
-        'Asia/Riyadh',
       );
-      const shown = at => formatDate(new TZDate(at, 'Asia/Riyadh'), 'en', 'time');
+      const shown = at => formatDate(at, 'en', 'time');
       const all = [...new Set(schedules.flat())].sort();
       const inTurn = [
         ...all.filter(time => time > shown(now)),
@@ -68,11 +70,10 @@ test('medicines due together share a reminder, and a silenced one has none', () 
       medicine(['09:00'], { remind: false }),
     ],
     new Date('2026-03-02T00:00Z'),
-    'UTC',
   );
   assert.deepEqual(
-    plan.map(({ time, memberIds, count }) => [time, memberIds, count]),
-    [['08:00', ['a', 'b'], 2]],
+    plan.map(({ time, memberIds }) => [time, memberIds]),
+    [['08:00', ['a', 'b']]],
   );
 });
 

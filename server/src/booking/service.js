@@ -32,6 +32,13 @@ export const setSlotState = (db, id, state) =>
 const notify = (ctx, appointment, kind) =>
   notifyOf(ctx, appointment, { kind: `appointment.${kind}`, path: 'appointments' });
 
+/** Members are reminded an hour before, and again when a video call opens. */
+const nextReminder = (appointment, now) =>
+  [
+    new Date(appointment.slotStart - HOUR),
+    appointment.mode === 'virtual' && joinFrom(appointment),
+  ].find(at => at > now) ?? null;
+
 /** The slot, locked, so that of those racing for it all but the first find it booked. */
 async function freeSlot({ db, now }, { slotId, mode, service }) {
   const slot = await db
@@ -68,7 +75,6 @@ export async function book(ctx) {
   const slot = await freeSlot(ctx, body);
   await checkMemberCanGo(ctx, slot.start);
   await setSlotState(db, slot.id, 'booked');
-  const remindAt = new Date(slot.start - HOUR);
   await db
     .insertInto('appointments')
     .values({
@@ -79,7 +85,7 @@ export async function book(ctx) {
       slotStart: slot.start,
       status: 'booked',
       roomId: slot.mode === 'virtual' ? await openRoom(db, slot.start) : null,
-      remindAt: remindAt > now ? remindAt : null,
+      remindAt: nextReminder({ mode: slot.mode, slotStart: slot.start }, now),
       createdAt: now,
     })
     .execute();
@@ -131,9 +137,10 @@ export const reminderSweep = {
   async run(ctx, appointment) {
     await ctx.db
       .updateTable('appointments')
-      .set({ remindAt: null })
+      .set({ remindAt: nextReminder(appointment, ctx.now) })
       .where('id', '=', appointment.id)
       .execute();
-    if (appointment.slotStart > ctx.now) await notify(ctx, appointment, 'soon');
+    if (!whyNotJoin(appointment, ctx.now)) await notify(ctx, appointment, 'open');
+    else if (appointment.slotStart > ctx.now) await notify(ctx, appointment, 'soon');
   },
 };

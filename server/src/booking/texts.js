@@ -8,6 +8,13 @@ export default {
           ar: 'يبدأ الموعد {{reference}} خلال ساعة.',
         },
       },
+      open: {
+        title: { en: 'Your video call is open', ar: 'مكالمة الفيديو متاحة الآن' },
+        body: {
+          en: 'You can join {{reference}} now.',
+          ar: 'يمكنك الانضمام إلى الموعد {{reference}}.',
+        },
+      },
       cancelled: {
         title: { en: 'Appointment cancelled', ar: 'أُلغي موعدك' },
         body: {

@@ -29,6 +29,12 @@ export function serveSignalling(services) {
       ticket,
       iceServers: iceServers(services.config, seat),
     });
-    socket.on('signal', signal => socket.to(seat.roomId).except(chair).emit('signal', signal));
+    const relay = signal => calls.to(seat.roomId).except(chair).emit('signal', signal);
+    socket.on('signal', relay);
+    // A side that was replaced by its own newer page has not left.
+    socket.on(
+      'disconnect',
+      reason => reason !== 'server namespace disconnect' && relay({ bye: true }),
+    );
   });
 }

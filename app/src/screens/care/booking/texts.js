@@ -1,0 +1,52 @@
+export default {
+  booking: {
+    title: { en: 'Book a consultation', ar: 'احجز استشارة' },
+    hint: { en: 'In person, by video or at home', ar: 'في العيادة أو بالفيديو أو في المنزل' },
+    mode: { en: 'Kind of visit', ar: 'نوع الزيارة' },
+    modes: {
+      in_person: { en: 'In person', ar: 'في العيادة' },
+      virtual: { en: 'Video', ar: 'بالفيديو' },
+      home: { en: 'At home', ar: 'في المنزل' },
+    },
+    service: { en: 'Specialty or vaccination', ar: 'التخصص أو التطعيم' },
+    next: { en: 'Next free: {{when}}', ar: 'أقرب موعد: {{when}}' },
+    day: { en: 'Day', ar: 'اليوم' },
+    time: { en: 'Time', ar: 'الوقت' },
+    later: { en: 'Load later days', ar: 'عرض أيام لاحقة' },
+    address: { en: 'Home address', ar: 'عنوان المنزل' },
+    summary: {
+      en: 'For {{name}}, on {{day}} at {{time}}.',
+      ar: 'الموعد باسم {{name}}، يوم {{day}} الساعة {{time}}.',
+    },
+    confirm: { en: 'Confirm booking', ar: 'تأكيد الحجز' },
+    booked: { en: 'Your appointment is booked', ar: 'تم حجز موعدك' },
+    none: { en: 'No free times at the moment', ar: 'لا توجد أوقات متاحة حاليًا' },
+    noneHint: {
+      en: 'You can still call a provider in your network.',
+      ar: 'يمكنك الاتصال بمقدم خدمة في شبكتك.',
+    },
+  },
+  appointments: {
+    title: { en: 'My appointments', ar: 'مواعيدي' },
+    hint: { en: 'Join a video call, or cancel', ar: 'انضم إلى مكالمة فيديو أو ألغِ موعدًا' },
+    upcoming: { en: 'Upcoming', ar: 'القادمة' },
+    past: { en: 'Past', ar: 'السابقة' },
+    none: {
+      upcoming: { en: 'No upcoming appointments', ar: 'لا توجد مواعيد قادمة' },
+      past: { en: 'No past appointments', ar: 'لا توجد مواعيد سابقة' },
+    },
+    status: {
+      booked: { en: 'Booked', ar: 'محجوز' },
+      completed: { en: 'Completed', ar: 'مكتمل' },
+      cancelled: { en: 'Cancelled', ar: 'ملغى' },
+      no_show: { en: 'Missed', ar: 'لم يتم الحضور' },
+    },
+    reference: { en: 'Reference', ar: 'الرقم المرجعي' },
+    join: { en: 'Join', ar: 'انضمام' },
+    cancel: { en: 'Cancel appointment', ar: 'إلغاء الموعد' },
+    cancelAsk: { en: 'Cancel this appointment?', ar: 'هل تريد إلغاء الموعد؟' },
+    cancelHint: { en: 'Its time will be offered to others.', ar: 'سيصبح وقته متاحًا لغيرك.' },
+    keep: { en: 'Keep it', ar: 'الإبقاء عليه' },
+    cancelled: { en: 'The appointment is cancelled', ar: 'تم إلغاء الموعد' },
+  },
+};

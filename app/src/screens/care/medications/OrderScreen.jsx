@@ -1,0 +1,121 @@
+import { leftToRight } from '@rafiq/rules/common/input';
+import { awaitsPayment, memberMayCancel } from '@rafiq/rules/medications/orders';
+import { useEffect } from 'react';
+import { sendNow } from '../../../api/client';
+import { refresh, useApi } from '../../../api/queries';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Notice from '../../../components/common/Notice';
+import Pairs from '../../../components/common/Pairs';
+import Row from '../../../components/common/Row';
+import Screen from '../../../components/common/Screen';
+import Timeline from '../../../components/common/Timeline';
+import { useFamily } from '../../../hooks/useFamily';
+import { useText } from '../../../hooks/useText';
+import { openLink } from '../../../navigation/links';
+import { confirm } from '../../../services/confirm';
+import OrderPill from './components/OrderPill';
+
+/** The key of the sentence that says what happens next. */
+function nextOf(order) {
+  if (awaitsPayment(order)) return 'pay';
+  return memberMayCancel(order) ? 'preparing' : order.status;
+}
+
+const OrderScreen = ({ navigation, route: { params } }) => {
+  const { id, pay } = params;
+  const { t, local, money } = useText();
+  const { memberOf } = useFamily();
+  const query = useApi(`/orders/${id}`);
+  const mayAct = query.data && !memberOf(query.data.memberId)?.readOnly;
+  useEffect(() => {
+    if (pay) navigation.navigate('Checkout', { id });
+  }, [navigation, id, pay]);
+
+  async function cancel() {
+    const question = {
+      title: t('orders.cancelAsk'),
+      message: t('orders.cancelHint'),
+      action: t('orders.cancel'),
+      cancel: t('orders.keep'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await sendNow(`/orders/${id}/cancel`);
+    await refresh(['/orders', '/medications']);
+  }
+
+  return (
+    <Screen
+      title={t('orders.one')}
+      subtitle={query.data && leftToRight(query.data.reference)}
+      query={query}
+    >
+      {order => {
+        const amount = money(order.copay, order.currency);
+        const { pharmacy } = order;
+        return (
+          <>
+            <Notice
+              tone={awaitsPayment(order) ? 'warning' : 'info'}
+              message={t(`orders.next.${nextOf(order)}`)}
+            />
+            {order.refund && (
+              <Notice icon="cash-refund" message={t(`orders.refund.${order.refund}`)} />
+            )}
+            {mayAct && awaitsPayment(order) && (
+              <Button
+                icon="credit-card-outline"
+                title={t('orders.pay', { amount })}
+                onPress={() => navigation.navigate('Checkout', { id })}
+              />
+            )}
+            <Card>
+              <Row
+                bare
+                icon="pill"
+                title={local(order)}
+                subtitle={local(order, 'dose')}
+                trailing={<OrderPill order={order} />}
+              />
+              <Pairs
+                items={[
+                  { label: t('orders.qty'), value: String(order.qty) },
+                  { label: t('orders.how'), value: t(`orders.${order.fulfilment}`) },
+                  {
+                    label: t(
+                      order.payment === 'on_handover' ? 'orders.copayOnHandover' : 'orders.copay',
+                    ),
+                    value: amount,
+                    wide: true,
+                  },
+                  { label: t('orders.address'), value: order.address, wide: true },
+                ]}
+              />
+              {pharmacy && (
+                <Row
+                  icon="store-outline"
+                  title={local(pharmacy)}
+                  subtitle={local(pharmacy, 'address')}
+                  onPress={() => openLink(`rafiq://providers/${pharmacy.id}`)}
+                />
+              )}
+            </Card>
+            <Card icon="history" title={t('orders.history')}>
+              <Timeline
+                steps={order.timeline.map(({ event, at }) => ({
+                  title: t(`orders.status.${event}`),
+                  at,
+                }))}
+              />
+            </Card>
+            {mayAct && memberMayCancel(order) && (
+              <Button kind="dangerTinted" title={t('orders.cancel')} onPress={cancel} />
+            )}
+          </>
+        );
+      }}
+    </Screen>
+  );
+};
+
+export default OrderScreen;
