@@ -21,7 +21,8 @@ export const MAX_BATCH = 5000;
 
 const CLOCK_SKEW = 15 * MINUTE;
 const EARLIEST = Date.UTC(2000, 0, 1);
-const HOME_METER_LIMIT = 33.4;
+/** The most that home glucose meters show, in mmol/L. */
+export const HOME_METER_LIMIT = 33.4;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 const UUID = new RegExp(ID_PATTERN, 'i');
 export const EXTERNAL_ID = /^[ -~]{1,200}$/;

@@ -5,16 +5,10 @@ import { baseUnit, toBase } from '@rafiq/rules/vitals/kinds';
 import { goalDateProblem } from '@rafiq/rules/vitals/schemas';
 import { anyOf } from '../core/db/sql.js';
 import { badFields } from '../core/errors.js';
-import { lockHealth, selectReadings } from '../vitals/readings.js';
+import { lockHealth, selectCounted } from '../vitals/readings.js';
 
 export const selectGoals = (db, memberIds) =>
   db.selectFrom('goals').selectAll().where(anyOf('memberId', memberIds));
-
-/** The readings that count for a goal. A pulse counts only at rest. */
-const readingsFor = (db, { memberId, metric }) =>
-  selectReadings(db, memberId)
-    .where('kind', '=', metric)
-    .where('resting', '=', metric === 'hr');
 
 const periodOf = ({ startDate, endDate }, timeZone) => [
   instantAt(startDate, '00:00', timeZone),
@@ -25,7 +19,7 @@ const periodOf = ({ startDate, endDate }, timeZone) => [
 async function latestValue({ db, config, today }, goal) {
   const lastDate = goal.endDate < today ? goal.endDate : today;
   const [dayStart, end] = periodOf({ startDate: lastDate, endDate: lastDate }, config.timeZone);
-  const latest = await readingsFor(db, goal)
+  const latest = await selectCounted(db, goal.memberId, goal.metric)
     .where('takenAt', '<', end)
     .orderBy('takenAt', 'desc')
     .limit(1)
@@ -73,7 +67,7 @@ export async function createGoal(ctx) {
 async function isReached({ db, config }, goal) {
   const [start, end] = periodOf(goal, config.timeZone);
   const [low, high] = reachingValues(goal);
-  const reading = await readingsFor(db, goal)
+  const reading = await selectCounted(db, goal.memberId, goal.metric)
     .where('takenAt', '>=', start)
     .where('takenAt', '<', end)
     .where('value', '>=', low)

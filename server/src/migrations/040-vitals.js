@@ -27,6 +27,7 @@ export const up = script(`
     primary key (member_id, kind, taken_at, value, value2, resting)
   ) partition by hash (member_id);
   ${partitions.join('')}
+  create index on readings (member_id, taken_at) where resting;
   create index on readings (member_id, id) where id is not null;
   create index on readings (member_id, external_id) where external_id is not null;
 

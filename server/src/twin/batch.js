@@ -50,12 +50,12 @@ async function stepTotals({ db, config: { timeZone } }, memberId, totals, stale)
   if (!totals.length) return { fresh: [], replaced: [] };
   const days = totals.map(({ at }) => dayNumber(at, timeZone));
   const span = spanOfDays(Math.min(...days), Math.max(...days), timeZone);
-  const gone = new Set(stale.map(keyOf));
-  const stored = (await readingsBetween(db, memberId, 'steps', span)).filter(
-    old => !gone.has(keyOf(old)),
-  );
+  const found = await readingsBetween(db, memberId, 'steps', span, { withDeleted: true });
+  const gone = new Set([...stale, ...found.filter(old => old.deleted)].map(keyOf));
+  const stored = found.filter(old => !gone.has(keyOf(old)));
+  const wanted = totals.filter(total => !gone.has(keyOf(total)));
   const byDay = new Map();
-  for (const total of [...stored, ...totals]) {
+  for (const total of [...stored, ...wanted]) {
     const day = dayNumber(total.at, timeZone);
     const rival = byDay.get(day);
     if (!rival || (total.at >= rival.at && keyOf(total) !== keyOf(rival))) byDay.set(day, total);

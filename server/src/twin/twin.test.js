@@ -150,6 +150,16 @@ test('a deleted device reading stays deleted when it is synced again; a manual o
   assert.deepEqual(await alerts(), []);
 });
 
+test('a deleted step total that syncs again does not replace the one typed in its place', async () => {
+  const { family, sensed, manual, sync, series } = await newMember();
+  const wrong = sensed('steps', 90_000, 0, { id: randomUUID() });
+  await sync([wrong]);
+  await family.delete(`/vitals/${wrong.id}`);
+  await sync([manual('steps', 6000, 30)]);
+  await sync([wrong]);
+  assert.equal((await series('steps'))[0].max, 6000);
+});
+
 test('a health store’s corrections and deletions reach the readings and their alerts', async () => {
   const { family, sensed, sync, alerts } = await newMember();
   const samples = [3, 2, 1].map(ago => sensed('hr', 70 + ago, ago, { externalId: 'run "1"' }));

@@ -1,4 +1,3 @@
-import { DAY } from '@rafiq/rules/common/calendar';
 import { timedId, timeOfId } from '@rafiq/rules/vitals/ids';
 import { baseUnit, VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
 import { sql } from 'kysely';
@@ -6,8 +5,6 @@ import { anyOf, lock } from '../core/db/sql.js';
 
 // A reading is what was measured and when: that is its key, so a repeat is never stored twice. Only
 // an id that the phone sent is stored and indexed. The others are worked out from the key.
-
-const NEAR = 60 * DAY;
 
 /** Makes the writes to one member's health record take turns. Take it before any of their rows. */
 export const lockHealth = (db, memberId) => lock(db, `health ${memberId}`);
@@ -38,34 +35,31 @@ const everyReading = (db, memberId) =>
 export const selectReadings = (db, memberId) =>
   everyReading(db, memberId).where('deleted', '=', false);
 
-/** One vital's readings between two times in milliseconds, both included, oldest first. */
-export async function readingsBetween(db, memberId, kind, { from, to }) {
-  const rows = await selectReadings(db, memberId)
+/** One vital's readings as thresholds and goals see them: a pulse only at rest. */
+export const selectCounted = (db, memberId, kind) =>
+  selectReadings(db, memberId)
     .where('kind', '=', kind)
-    .where('takenAt', '>=', new Date(from))
-    .where('takenAt', '<=', new Date(to))
+    .$if(kind === 'hr', select => select.where(sql`resting`));
+
+const during = (select, from, to) =>
+  select.where('takenAt', '>=', new Date(from)).where('takenAt', '<=', new Date(to));
+
+/** One vital's readings between two times in milliseconds, both included, oldest first. */
+export async function readingsBetween(db, memberId, kind, { from, to }, { withDeleted } = {}) {
+  const select = (withDeleted ? everyReading : selectReadings)(db, memberId);
+  const rows = await during(select.where('kind', '=', kind), from, to)
     .orderBy('takenAt')
     .execute();
   return rows.map(readingOf);
 }
 
-/** The same with two more to each side, as the threshold rules see them: a pulse only at rest. */
+/** The readings that thresholds see between two times, and two more to each side. */
 export async function readingsAround(db, memberId, kind, { from, to }) {
-  const seen = selectReadings(db, memberId)
-    .where('kind', '=', kind)
-    .where('resting', '=', kind === 'hr');
-  const during = (start, end) =>
-    seen.where('takenAt', '>=', new Date(start)).where('takenAt', '<=', new Date(end));
+  const counted = selectCounted(db, memberId, kind);
   const rows = await Promise.all([
-    during(from - NEAR, from - 1)
-      .orderBy('takenAt', 'desc')
-      .limit(2)
-      .execute(),
-    during(from, to).execute(),
-    during(to + 1, to + NEAR)
-      .orderBy('takenAt')
-      .limit(2)
-      .execute(),
+    counted.where('takenAt', '<', new Date(from)).orderBy('takenAt', 'desc').limit(2).execute(),
+    during(counted, from, to).execute(),
+    counted.where('takenAt', '>', new Date(to)).orderBy('takenAt').limit(2).execute(),
   ]);
   return rows.flat().map(readingOf);
 }
