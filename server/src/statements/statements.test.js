@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import sharp from 'sharp';
 import { startTestServer } from '../../testing/server.js';
+import { drawReceipt } from '../claims/demo-receipt.js';
 import { createContext } from '../core/context.js';
 import { formOf } from '../demo/client.js';
 import { familyRows, toCsv } from '../demo/insurer.js';
@@ -19,20 +19,12 @@ describe('statements', () => {
   const decide = ({ id }, decision) => server.staff.post(`/staff/claims/${id}/status`, decision);
 
   async function fileClaim(family, member, amount, currency = 'SAR') {
-    const create = {
-      width: 40,
-      height: 40,
-      channels: 3,
-      background: { r: amount % 255, g: 0, b: 0 },
-    };
-    const bytes = await sharp({ create }).jpeg().toBuffer();
+    const receipt = await drawReceipt(Math.round(amount));
     const { items } = await family.get('/benefits');
     const claim = { memberId: member.id, serviceDate: '2026-02-20', providerName: 'عيادة Noor' };
     return family.post(
       '/claims',
-      formOf({ ...claim, amount, currency, benefitId: items[0].id }, 'receipts', [
-        { bytes, name: 'receipt.jpg', type: 'image/jpeg' },
-      ]),
+      formOf({ ...claim, amount, currency, benefitId: items[0].id }, 'receipts', [receipt]),
     );
   }
 
@@ -118,6 +110,7 @@ describe('insurance history', () => {
 
     const [policy] = (await family.get('/policies')).items;
     const { items } = await family.get(`/policies/${policy.id}/history`);
+    assert.equal(items[0].changeAr, 'تغيير الشبكة من Gold إلى Silver');
     assert.ok(items.every(entry => entry.policyNo === policyNo));
     assert.deepEqual(
       items.map(({ date, change, memberIds }) => [date, change, memberIds.length]),

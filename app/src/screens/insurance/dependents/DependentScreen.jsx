@@ -1,4 +1,4 @@
-import { useApi } from '../../../api/queries';
+import { useApi, useApiList } from '../../../api/queries';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Empty from '../../../components/common/Empty';
@@ -20,8 +20,9 @@ import Consent from './Consent';
 const Conditions = ({ memberId }) => {
   const { t, local } = useText();
   const seeAll = () => openLink('rafiq://conditions', { memberId });
-  const tagsOf = ({ items }) => {
-    const active = items.filter(({ status }) => status === 'active');
+  const query = useApiList('/conditions', { memberId });
+  const tags = () => {
+    const active = query.items.filter(({ status }) => status === 'active');
     if (!active.length) return <Text>{t('dependents.noConditions')}</Text>;
     return active.map(condition => <Pill key={condition.id} label={local(condition)} />);
   };
@@ -30,11 +31,11 @@ const Conditions = ({ memberId }) => {
       title={t('dependents.conditions')}
       action={{ title: t('common.seeAll'), onPress: seeAll }}
     >
-      <Loaded query={useApi('/conditions', { memberId })} rows={1}>
-        {data => (
+      <Loaded query={query} rows={1}>
+        {() => (
           <Card>
             <Stack row wrap gap="sm">
-              {tagsOf(data)}
+              {tags()}
             </Stack>
           </Card>
         )}

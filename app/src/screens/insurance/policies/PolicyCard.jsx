@@ -4,13 +4,12 @@ import Pairs from '../../../components/common/Pairs';
 import Pill from '../../../components/common/Pill';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-
-const TONES = { active: 'done', upcoming: 'waiting', suspended: 'refused', expired: 'neutral' };
+import { COVER_TONES } from '../cards/InsuranceCard';
 
 const PolicyCard = ({ policy, onPress }) => {
   const { t, date, local } = useText();
   const { members } = useFamily();
-  const tone = TONES[policy.status];
+  const tone = policy.status === 'expired' ? 'neutral' : COVER_TONES[policy.status];
   const [start, end] = [policy.startDate, policy.endDate].map(day => date(day, 'shortDate'));
   const covered = members
     .filter(({ id }) => policy.memberIds.includes(id))

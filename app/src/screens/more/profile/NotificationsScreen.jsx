@@ -6,6 +6,7 @@ import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
+import { linkOf } from '../../shell/notifications';
 import { TOPIC_MARKS } from './topics';
 
 const NotificationRow = ({ notification }) => {
@@ -18,7 +19,7 @@ const NotificationRow = ({ notification }) => {
       {...(TOPIC_MARKS[topic] ?? TOPIC_MARKS.account)}
       title={local(notification, 'title')}
       subtitle={local(notification, 'body')}
-      onPress={link ? () => openLink(link, member && { memberId }) : undefined}
+      onPress={link ? () => openLink(linkOf(notification)) : undefined}
     >
       <Text variant="caption" color="muted">
         {[about, date(createdAt, 'dateTime')].filter(Boolean).join(' · ')}

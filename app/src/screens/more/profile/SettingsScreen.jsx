@@ -16,7 +16,7 @@ import Toggle from '../../../components/form/Toggle';
 import { messageOf } from '../../../hooks/useAction';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { askPermission } from '../../../services/permissions';
+import { notificationsAllowed } from '../../../services/permissions';
 import { toast } from '../../../services/toast';
 import SignOutButton from '../security/SignOutButton';
 import { TOPIC_MARKS } from './topics';
@@ -41,7 +41,7 @@ function useChosenPreferences() {
 function useNotificationsAllowed() {
   const [allowed, setAllowed] = useState(true);
   useEffect(() => {
-    const look = () => askPermission('notifications').then(setAllowed);
+    const look = () => notificationsAllowed().then(setAllowed);
     look();
     return onForeground(look);
   }, []);
