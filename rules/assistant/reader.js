@@ -1,5 +1,7 @@
 import { formsOf, slipBetween, SMALL_WORDS, wordsOf } from '../words/words.js';
 
+/** Correcting is the slow part, so a long message is read as written from here on. */
+const MAX_CORRECTED = 60;
 const VERB_PREFIX = /^(?:ب?[يتن]|ا)/;
 const withoutVowels = word => word.replace(/[aeiouy]/g, '*');
 
@@ -70,11 +72,13 @@ export function createReader(vocabulary, central) {
   }
 
   return text => {
-    const words = wordsOf(text).map(correct);
+    const words = wordsOf(text).map((word, at) => (at < MAX_CORRECTED ? correct(word) : word));
     const forms = words.map(formsOf);
     const usedBy = words.map(() => 0);
     const concepts = new Set();
+    const present = new Set(forms.flat());
     for (const { concept, words: phrase, isStem } of phrases) {
+      if (!present.has(phrase[0])) continue;
       const fits = (word, at, isLast) =>
         usedBy[at] <= phrase.length &&
         (isStem && isLast ? hasStem(forms[at], word) : forms[at].includes(word));

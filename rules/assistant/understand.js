@@ -5,6 +5,7 @@ import healthWords from './health-words.js';
 import insuranceWords from './insurance-words.js';
 import { EMERGENCIES, INTENTS } from './intents.js';
 import { createReader } from './reader.js';
+import { quotesUrgentReading } from './readings.js';
 
 const services = Object.values(KINDS)
   .map(({ words }) => words)
@@ -58,7 +59,7 @@ export function understand(text, namesBenefit = () => false) {
     corrected,
     concepts,
     followsUp,
-    isEmergency: EMERGENCIES.some(rule => holds(rule, concepts)),
+    isEmergency: quotesUrgentReading(text) || EMERGENCIES.some(rule => holds(rule, concepts)),
     intents: [
       ...new Set(INTENTS.filter(([, rule]) => holds(rule, concepts)).map(([intent]) => intent)),
     ],

@@ -139,8 +139,8 @@ export default {
       },
       thanks: { en: 'You’re welcome.', ar: 'على الرحب والسعة.' },
       unsure: {
-        en: 'I’m not sure what you mean, and I won’t guess. I can help with your cover, claims, pre-approvals and finding things in the app. Try other words, or ask for a callback.',
-        ar: 'لست متأكدًا مما تقصد، ولا أريد أن أخمّن. أساعدك في التغطية والمطالبات والموافقات والوصول إلى صفحات التطبيق. جرّب صياغة أخرى أو اطلب اتصالًا.',
+        en: 'I’m not sure what you mean, and I won’t guess. I can help with your cover, claims, pre-approvals and finding things in the app. Try other words, or ask for a callback. In an emergency, call {{number}}.',
+        ar: 'لست متأكدًا مما تقصد، ولا أريد أن أخمّن. أساعدك في التغطية والمطالبات والموافقات والوصول إلى صفحات التطبيق. جرّب صياغة أخرى أو اطلب اتصالًا. وفي الطوارئ اتصل بالرقم {{number}}.',
       },
     },
   },
