@@ -7,8 +7,8 @@ async function ask(app, question) {
 
 demoTest('the companion floats on every tab, answers and opens the claim', async ({ app }) => {
   await app.signIn(ACCOUNTS[1]);
-  for (const tab of ['Insurance', 'Health', 'Care', 'More', 'Home']) {
-    await app.page.getByRole('tab', { name: tab }).click();
+  for (const tab of await app.page.getByRole('tab').all()) {
+    await tab.click();
     await expect(app.control('Ask Rafiq', { exact: true })).toBeVisible();
   }
   await app.tap('Ask Rafiq');

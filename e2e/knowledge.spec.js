@@ -23,6 +23,7 @@ test('a mistyped search finds an article, whose only live links are safe ones', 
   await app.tap('Keeping receipts');
   await expect(app.page.getByRole('link')).toHaveText(['your cards', 'a guide']);
   await expect(app.page.locator('img[src*="example.org"]')).toHaveCount(0);
+  await app.online();
   await app.tap('your cards');
   await app.see('Show full screen');
 });

@@ -52,7 +52,7 @@ export function slipBetween(typed, word) {
 export const SMALL_WORDS = new Set(
   wordsOf(`a about after all also am an and any are as at be been before being but by can could did do
     does doing for from get give go going got had has have he hello help her here him his how i if im
-    in into is it its ive just know let like may me mine more much my need no not now of on one or
+    in into is it its ive just know let like may me mean meaning means mine more much my need no not now of on one or
     other our out over please should since so some still tell than that the their them then there
     these they think this those though through to today told too under up us very want was we were
     what whats when where whether which while who why will with would yes you your
