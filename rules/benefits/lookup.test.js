@@ -37,7 +37,15 @@ for (const [id, texts] of Object.entries(CASES)) {
 }
 
 test('care that the table does not name finds nothing, not its neighbour', () => {
-  const texts = ['teeth whitening', 'عملية تجميل', 'تقويم اسنان', 'lasik surgery', 'x-ray', ''];
+  const texts = [
+    'teeth whitening',
+    'عملية تجميل',
+    'تقويم اسنان',
+    'lasik surgery',
+    'x-ray',
+    'أخصائي تغذية',
+    '',
+  ];
   for (const text of [...texts, 'filing a claim', 'what is my treatment limit', 'كم سنة التغطية']) {
     assert.deepEqual(found(text), [], text);
   }

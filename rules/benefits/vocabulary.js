@@ -7,7 +7,8 @@
 export default {
   dental: {
     words: `dental, dentist, dentistry, tooth, teeth, toothache, molar, filling, cavity, root canal,
-      gum, scaling, crown, wisdom tooth, denture, تلبيسة, سني,
+      gum, scaling, crown, wisdom tooth, denture,
+      علاج عصب, علاج العصب, حشو, تركيبة, تلبيسة, سني,
       أسنان, سنون, سنان, ضرس, ضروس, أضراس, حشوة, حشوات, سحب عصب, لثة, تسوس`,
   },
   orthodontic: {
@@ -16,7 +17,8 @@ export default {
   },
   optical: {
     words: `optical, optician, glasses, eyeglasses, spectacles, lens, lenses, frames, eye test,
-      eye exam, contacts, optometrist, نظري,
+      eye exam, contacts, optometrist, eye cover, eye coverage, eye care,
+      نظري,
       vision, eyesight, نظارة, نظارات, عدسة, عدسات, كشمة, بصريات, فحص نظر, فحص النظر`,
   },
   scan: {
@@ -62,7 +64,8 @@ export default {
   },
   hospital: { words: 'hospital, مستشفى, سبيتار', within: 'inpatient', general: true },
   maternity: {
-    words: `maternity, pregnancy, pregnant, having a baby, توليد,
+    words: `maternity, pregnancy, pregnant, having a baby, my delivery,
+      normal delivery, baby delivery, توليد,
       birth, childbirth, antenatal, prenatal, caesarean,
       cesarean, c section, أمومة, الحمل, متابعة حمل, حامل, ولادة, قيصرية, نفاس`,
   },
@@ -76,6 +79,9 @@ export default {
     words: `mental, psychiatry, psychiatric, psychiatrist, psychologist, psychotherapy, counselling,
       depression, anxiety, نفسي, نفسية, اكتئاب`,
   },
+  nutrition: { words: 'dietitian, nutritionist, nutrition, تغذية' },
+  speech: { words: 'speech therapy, speech therapist, تخاطب, نطق' },
+  alternative: { words: 'chiropractor, homeopathy, cupping, massage, حجامة, أعشاب, مساج' },
   hearing: { words: 'hearing, hearing aid, audiology, سماعة, سماعات, السمع, سمعية' },
   dialysis: { words: 'dialysis, غسيل كلى, غسيل الكلى, غسيل كلوي, الغسيل الكلوي' },
   cancer: { words: 'cancer, oncology, chemotherapy, chemo, radiotherapy, سرطان, أورام, كيماوي' },

@@ -44,7 +44,7 @@ const termsOf = ({ id, name, nameAr, copayPct, remaining, currency }) => ({
   currency,
 });
 
-function presentLine(line, { benefit, share }) {
+function presentLine(line, { benefit, share, overLimit }) {
   const amount = minor => (benefit && minor != null ? toMajor(minor, benefit.currency) : null);
   return {
     ...line,
@@ -53,6 +53,7 @@ function presentLine(line, { benefit, share }) {
     benefit: benefit ? termsOf(benefit) : null,
     unitPrice: amount(line.unitPrice),
     expectedShare: amount(share),
+    overLimit: amount(overLimit),
   };
 }
 

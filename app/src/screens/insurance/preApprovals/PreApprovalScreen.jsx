@@ -2,7 +2,6 @@ import { leftToRight } from '@rafiq/rules/common/input';
 import { isActive, isUsable } from '@rafiq/rules/preApprovals/state';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import Notice from '../../../components/common/Notice';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
@@ -20,7 +19,7 @@ import QuestionCard from './QuestionCard';
 import ServicesCard from './ServicesCard';
 import StatusCard from './StatusCard';
 
-const ExpectedShare = ({ expected: { share, cost, overLimit, currency }, decided }) => {
+const ExpectedShare = ({ expected: { share, cost, currency }, decided }) => {
   const { t, money } = useText();
   return (
     <Card>
@@ -31,12 +30,6 @@ const ExpectedShare = ({ expected: { share, cost, overLimit, currency }, decided
         <Text variant="figure">{money(share, currency)}</Text>
         <Text variant="small">{t('preApprovals.shareOf', { cost: money(cost, currency) })}</Text>
       </Stack>
-      {overLimit > 0 && (
-        <Notice
-          tone="warning"
-          message={t('preApprovals.overLimit', { amount: money(overLimit, currency) })}
-        />
-      )}
     </Card>
   );
 };
@@ -126,7 +119,7 @@ const PreApprovalScreen = ({ route }) => {
       subtitle={query.data && leftToRight(query.data.reference)}
       query={query}
     >
-      {preApproval => <Details preApproval={preApproval} />}
+      {preApproval => <Details key={preApproval.id} preApproval={preApproval} />}
     </Screen>
   );
 };

@@ -54,6 +54,12 @@ const Service = ({ line, active }) => {
           {terms ?? t('preApprovals.noBenefit')}
         </Text>
       )}
+      {active && line.overLimit > 0 && (
+        <Notice
+          tone="warning"
+          message={t('preApprovals.overLimit', { amount: money(line.overLimit, benefit.currency) })}
+        />
+      )}
       {explanation && (
         <Notice
           tone={approvedQty ? 'warning' : 'refused'}

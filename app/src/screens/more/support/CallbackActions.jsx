@@ -31,7 +31,7 @@ const CallbackActions = ({ callback }) => {
     const { recordId, memberId, note } = callback;
     const known = Object.entries({ recordId, memberId, note }).filter(([, value]) => value);
     const booking = await requestCallback({ topic, phone, language, ...Object.fromEntries(known) });
-    toast.outcome(booking, t('callbacks.requested'));
+    if (!booking.sent) toast.outcome(booking);
     if (booking.sent) navigation.setParams({ id: booking.answer.id });
     else navigation.popTo('Support');
   }

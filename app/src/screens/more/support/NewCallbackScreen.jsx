@@ -80,7 +80,7 @@ const NewCallbackScreen = ({ navigation, route: { params: { replaces, ...link } 
       throw error;
     });
     if (outcome.answer?.alreadyOpen) toast.info(t('callbacks.alreadyOpen'));
-    else toast.outcome(outcome, t('callbacks.requested'));
+    else if (!outcome.sent) toast.outcome(outcome);
     if (outcome.sent) openLink(`rafiq://callbacks/${outcome.answer.id}`, { replace: true });
     else navigation.popTo('Support');
   }

@@ -73,20 +73,13 @@ const SupportScreen = () => {
       title={t('support.title')}
       query={query}
       renderItem={callback => <CallbackRow callback={callback} />}
-      empty={
-        !unsent.length && {
-          icon: 'phone-log-outline',
-          title: t('callbacks.none'),
-          hint: t('callbacks.noneHint'),
-        }
-      }
+      empty={{
+        icon: 'phone-log-outline',
+        title: t('callbacks.none'),
+        hint: t('callbacks.noneHint'),
+      }}
       header={
         <>
-          <CallUs />
-          <WhatsAppRow reference={open?.reference ?? members[0].memberNo} />
-          <Text variant="overline" heading>
-            {t('callbacks.yours')}
-          </Text>
           {unsent.map(write => (
             <UnsentCard
               key={write.id}
@@ -100,6 +93,11 @@ const SupportScreen = () => {
               )}
             </UnsentCard>
           ))}
+          <CallUs />
+          <WhatsAppRow reference={open?.reference ?? members[0].memberNo} />
+          <Text variant="overline" heading>
+            {t('callbacks.yours')}
+          </Text>
         </>
       }
     />

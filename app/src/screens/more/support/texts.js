@@ -37,12 +37,11 @@ export default {
     one: { en: 'Callback', ar: 'طلب اتصال' },
     request: { en: 'Request a callback', ar: 'اطلب اتصالًا' },
     send: { en: 'Book the call', ar: 'احجز الاتصال' },
-    requested: { en: 'Your call is booked', ar: 'حُجز اتصالك' },
     yours: { en: 'Your requests', ar: 'طلباتك' },
-    none: { en: 'No callbacks yet', ar: 'لا توجد طلبات اتصال' },
+    none: { en: 'No calls booked yet', ar: 'لا توجد اتصالات محجوزة' },
     noneHint: {
-      en: 'When you request one, you can follow it here.',
-      ar: 'عندما تطلب اتصالًا ستتابعه من هنا.',
+      en: 'Once a call is booked, you can follow it here.',
+      ar: 'بعد حجز الاتصال ستتابعه من هنا.',
     },
     about: { en: 'What is it about?', ar: 'ما موضوع الاتصال؟' },
     carried: {
