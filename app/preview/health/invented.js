@@ -1,6 +1,6 @@
 // Invented readings of a watch and a glucose sensor. Each is a function of its time alone, so every
 // visit sees the same past and new readings keep coming.
-import { DAY, HOUR, MINUTE } from '@rafiq/rules/common/calendar.js';
+import { DAY, HOUR, MINUTE } from '@rafiq/rules/common/calendar';
 import { startOfDay } from 'date-fns';
 
 export const WATCH = 'Demo watch';

@@ -1,5 +1,6 @@
 // The data behind both health-store stand-ins, and the handle by which tests change it.
 import { addDays, startOfDay } from 'date-fns';
+import { now } from '../../src/api/clock';
 import { WATCH, inventedRecords, inventedSteps } from './invented';
 
 const KEY = 'preview.healthStore';
@@ -44,13 +45,15 @@ globalThis.healthStandIn = healthStandIn;
 export const mayRead = type => state.asked && !state.refused.includes(type);
 
 /** The position after everything that the store now holds. */
-export const endOfLog = () => ({ time: Date.now(), index: state.log.length });
+export const endOfLog = () => ({ time: now().getTime(), index: state.log.length });
 
 /** Up to `limit` changes of a type after a position, and the position after them. */
 export function changesAfter(type, { time = 0, index = 0 }, limit, since = 0) {
   healthStandIn.set({ pagesRead: state.pagesRead + 1 });
   if (state.pagesRead === state.failOnPage) throw new Error('The health store did not answer');
-  const invented = state.invented ? inventedRecords(type, Math.max(time, since), Date.now()) : [];
+  const invented = state.invented
+    ? inventedRecords(type, Math.max(time, since), now().getTime())
+    : [];
   const last = new Map(state.log.map(record => [record.id, record]));
   const logged = state.log
     .map((record, place) => ({ ...record, place, current: last.get(record.id) === record }))
@@ -72,7 +75,7 @@ export function changesAfter(type, { time = 0, index = 0 }, limit, since = 0) {
 export function stepTotals(from, to) {
   const days = [];
   for (let day = new Date(from); day < to; day = addDays(day, 1)) {
-    const byDevice = state.invented ? { [WATCH]: inventedSteps(Number(day), Date.now()) } : {};
+    const byDevice = state.invented ? { [WATCH]: inventedSteps(Number(day), now().getTime()) } : {};
     for (const { type, at, value, device } of state.log) {
       if (type !== 'steps' || Number(startOfDay(at)) !== Number(day)) continue;
       byDevice[device] = (byDevice[device] ?? 0) + value;

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 // A store's own unit conversion leaves noise, and 53.999999 mg/dL is on the wrong side of 54.
 const tidy = number => Math.round(number * 1e4) / 1e4;

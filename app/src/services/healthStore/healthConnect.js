@@ -103,9 +103,11 @@ async function readChanges(feed, { token }, since) {
   const changes = await getChanges({ changesToken: token });
   if (changes.changesTokenExpired) return startHistory(feed, since);
   const records = changes.upsertionChanges.map(change => change.record);
+  // An edited pulse record may have lost samples, so it replaces all that it held.
+  const replaced = feed.name === 'HeartRate' ? records.map(record => record.metadata.id) : [];
   return {
     ...contents(feed, records),
-    deleted: changes.deletionChanges.map(change => change.recordId),
+    deleted: [...changes.deletionChanges.map(change => change.recordId), ...replaced],
     cursor: { token: changes.nextChangesToken },
     more: changes.hasMore,
   };

@@ -1,0 +1,140 @@
+import Button from '../../../components/common/Button';
+import HeroCard from '../../../components/common/HeroCard';
+import Icon from '../../../components/common/Icon';
+import Loaded from '../../../components/common/Loaded';
+import Press from '../../../components/common/Press';
+import ReadOnlyNotice from '../../../components/common/ReadOnlyNotice';
+import Row from '../../../components/common/Row';
+import Screen from '../../../components/common/Screen';
+import Section from '../../../components/common/Section';
+import Stack from '../../../components/common/Stack';
+import { useFamily } from '../../../hooks/useFamily';
+import { useText } from '../../../hooks/useText';
+import { openLink } from '../../../navigation/links';
+import { openDocument } from '../../../navigation/openDocument';
+import AlertCard from '../alerts/AlertCard';
+import { openAlerts } from '../alerts/openAlerts';
+import { useRecord, useUnits } from '../shared/useRecord';
+import RangePicker from './RangePicker';
+import RiskRing from './RiskRing';
+import TwinCard from './TwinCard';
+import { useRange, useVitals } from './useVitals';
+import VitalCard from './VitalCard';
+
+const SHOWN_ALERTS = 2;
+const opening = path => () => openLink(`rafiq://${path}`);
+
+const Hero = ({ member, risk }) => {
+  const { t } = useText();
+  return (
+    <HeroCard>
+      {risk && (
+        <Press onPress={opening('risk')}>
+          <RiskRing risk={risk} trailing={<Icon name="chevron-right" color="onPrimary" />} />
+        </Press>
+      )}
+      <Stack row wrap gap="sm">
+        {!member.readOnly && (
+          <Button
+            small
+            grow
+            kind="light"
+            icon="plus"
+            title={t('health.add.title')}
+            onPress={opening('readings/new')}
+          />
+        )}
+        <Button small grow kind="ghost" title={t('devices.title')} onPress={opening('devices')} />
+      </Stack>
+    </HeroCard>
+  );
+};
+
+const Links = ({ member }) => {
+  const { t } = useText();
+  const unitOf = useUnits();
+  const { days } = useRange();
+  const openSummary = () =>
+    openDocument({
+      title: t('health.summary'),
+      path: '/twin/summary',
+      params: {
+        memberId: member.id,
+        days,
+        glucoseUnit: unitOf('glucose'),
+        weightUnit: unitOf('weight'),
+      },
+      fileName: 'health-summary.pdf',
+    });
+  const row = (name, icon) => (
+    <Row
+      icon={icon}
+      title={t(`${name}.title`)}
+      subtitle={t(`${name}.hint`)}
+      onPress={opening(name)}
+    />
+  );
+  return (
+    <Section title={t('health.record')}>
+      {row('alerts', 'bell-outline')}
+      {row('goals', 'flag-checkered')}
+      {row('conditions', 'clipboard-pulse-outline')}
+      <Row
+        icon="file-document-outline"
+        title={t('health.summary')}
+        subtitle={t('health.summaryHint', { days: t('health.days', { count: days }) })}
+        onPress={openSummary}
+      />
+    </Section>
+  );
+};
+
+const HealthScreen = () => {
+  const { t } = useText();
+  const { member } = useFamily();
+  const record = useRecord(member);
+  const { query, age } = record;
+  const vitals = useVitals(record);
+  const open = openAlerts(record.alerts);
+  const measuredFirst = [...vitals].sort((a, b) => Boolean(b.latest) - Boolean(a.latest));
+  return (
+    <Screen title={t('tabs.Health')} switcher query={query}>
+      {open.slice(0, SHOWN_ALERTS).map(alert => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+      {open.length > SHOWN_ALERTS && (
+        <Button
+          small
+          kind="tinted"
+          title={t('alerts.seeOpen', { open: open.length })}
+          onPress={opening('alerts')}
+        />
+      )}
+      <Hero member={member} risk={record.twin?.risk} />
+      <ReadOnlyNotice member={member} />
+      <Loaded query={query}>
+        {twin => (
+          <>
+            <TwinCard twin={twin} age={age} />
+            <Section title={t('health.vitals')}>
+              <Stack>
+                <RangePicker />
+                {measuredFirst.map(vital => (
+                  <VitalCard
+                    key={vital.kind}
+                    vital={vital}
+                    age={age}
+                    onPress={opening(`vitals/${vital.kind}`)}
+                  />
+                ))}
+              </Stack>
+            </Section>
+          </>
+        )}
+      </Loaded>
+      <Links member={member} />
+    </Screen>
+  );
+};
+
+export default HealthScreen;
