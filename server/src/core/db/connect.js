@@ -62,7 +62,11 @@ function lending(pool) {
   let recalled = false;
   const lender = {
     query: (...args) => pool.query(...args),
-    usage: () => ({ open: pool.totalCount, idle: pool.idleCount, waiting: pool.waitingCount }),
+    usage: ({ totalCount = 1, idleCount = 0, waitingCount = 0 } = pool) => ({
+      open: totalCount,
+      idle: idleCount,
+      waiting: waitingCount,
+    }),
     recall() {
       recalled = true;
       for (const client of lent) client.release();
