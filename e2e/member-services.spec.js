@@ -141,7 +141,7 @@ test('only the reel in view plays, and an offer’s code is copied', async ({
 }) => {
   for (const clip of CLIPS) {
     const video = await readFile(fileOf(clip, 'ar'));
-    await server.staff.post(`/staff/reels?lang=ar&title=${clip.name}`, video, {
+    await server.staff.post(`/staff/reels?language=ar&title=${clip.name}`, video, {
       'content-type': 'video/mp4',
     });
   }

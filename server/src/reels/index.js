@@ -48,7 +48,7 @@ const routes = [
     file: { types: ['video/mp4'] },
     bodyLimit: 30 * 1024 * 1024,
     query: joi.object({
-      lang: field.language().required(),
+      language: field.language().required(),
       title: field.text(120).required(),
       transcript: field.text(1500).description('What the video says, for screen readers'),
       link: field
@@ -58,8 +58,10 @@ const routes = [
     }),
     async handler({ db, store, query, now, request: { body: bytes } }) {
       if (!Buffer.isBuffer(bytes)) throw new Refusal(415, 'wrongContentType');
+      const { language, ...words } = query;
       const reel = {
-        ...query,
+        ...words,
+        lang: language,
         id: randomUUID(),
         durationSec: durationOf(bytes),
         size: bytes.length,

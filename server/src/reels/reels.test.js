@@ -16,7 +16,7 @@ before(async () => {
 after(() => server.close());
 
 const publish = (bytes, lang = 'en') =>
-  server.staff.request('POST', `/staff/reels?lang=${lang}&title=Walk`, bytes, {
+  server.staff.request('POST', `/staff/reels?language=${lang}&title=Walk`, bytes, {
     'content-type': 'video/mp4',
   });
 
@@ -63,7 +63,7 @@ test('members get the reels of their language, and a file that would not play is
   ]) {
     assert.equal((await publish(bytes, 'ar')).body.error.code, 'videoUnplayable');
   }
-  await server.office('reels', 'add', fileURLToPath(CLIP), '--lang', 'ar', '--title', 'امشِ');
+  await server.office('reels', 'add', fileURLToPath(CLIP), '--language', 'ar', '--title', 'امشِ');
   const titles = async lang => (await family.get(`/reels?lang=${lang}`)).items.map(r => r.title);
   assert.deepEqual([await titles('ar'), await titles('en')], [['امشِ'], []]);
 });
