@@ -78,7 +78,7 @@ export function takeBatch({ twin, readings, neighbours = [], alerts }, context) 
  * @param {Twin} input.twin
  * @param {Reading[]} input.readings
  * @param {Reading[]} input.remaining That vital's other readings: all those of the deleted ones'
- *   calendar days and of `spanToRecheck(readings, alerts)`. More do no harm.
+ *   calendar days and of `spanToRecheck(readings, alerts)`, and two more to each side.
  * @param {Alert[]} input.alerts Those within `ALERT_MEMORY` or reaching the readings' times.
  * @param {Context} context
  * @returns {{ twin: Twin, raised: Alert[], updated: Alert[], withdrawn: Alert[] }}

@@ -1,4 +1,4 @@
-import { applied } from './alerts.js';
+import { applied, matchingAlert } from './alerts.js';
 import { isHit, reviewReadings, seenBy, verdicts, withReading } from './episodes.js';
 import { IN_RANGE, THRESHOLD_RULES } from './thresholds.js';
 
@@ -24,6 +24,17 @@ function endOf(alert, lastAt, judged, alerts) {
   return ends.length ? ends.reduce((a, b) => Math.min(a, b)) : null;
 }
 
+/** The readings that became the third in a row when one between them was deleted. */
+const joinedRuns = (rule, judged, deleted, alerts, age) =>
+  judged
+    .filter(hit => isHit(hit) && rule.judge(hit.reading, [], age) === undefined)
+    .filter(({ before, reading }) => deleted.some(({ at }) => at > before[0].at && at < reading.at))
+    .filter(
+      ({ severity, reading }) =>
+        !matchingAlert({ kind: rule.kind, severity, startedAt: reading.at }, alerts),
+    )
+    .map(({ reading }) => reading);
+
 /**
  * Corrects the threshold alerts after readings of one vital were deleted. An alert that no remaining
  * reading justifies is withdrawn, and milder readings that it had taken in get an alert of their own.
@@ -31,7 +42,8 @@ function endOf(alert, lastAt, judged, alerts) {
  * @param {object} input
  * @param {Reading[]} input.readings The deleted ones.
  * @param {Alert[]} input.alerts The member's alerts; at least those that reach the readings' times.
- * @param {Reading[]} input.remaining That vital's other readings; at least those in `spanToRecheck`.
+ * @param {Reading[]} input.remaining That vital's other readings; at least those in `spanToRecheck`,
+ *   and two more to each side.
  * @returns {{ raised: Alert[], updated: Alert[], withdrawn: Alert[] }}
  */
 export function withdrawReadings({ readings, alerts, remaining, now, age }) {
@@ -53,6 +65,10 @@ export function withdrawReadings({ readings, alerts, remaining, now, age }) {
   }
 
   const standing = alerts.filter(alert => !withdrawn.includes(alert));
+  for (const [rule, judged] of judgedBy) {
+    const seen = readings.filter(reading => seenBy(rule, reading));
+    for (const reading of joinedRuns(rule, judged, seen, standing, age)) orphans.add(reading);
+  }
   const updated = kept.map(({ alert, own }) => {
     const rule = ruleOf(alert);
     const { usual, late } = alert.facts;

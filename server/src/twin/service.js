@@ -15,6 +15,7 @@ import {
   keyOf,
   lockHealth,
   readingsAround,
+  readingsBeside,
   readingsBetween,
 } from '../vitals/readings.js';
 import { addingToRollups, clearRollups } from '../vitals/rollups.js';
@@ -31,9 +32,12 @@ async function without(ctx, record, readings) {
   const [{ kind }] = readings;
   const days = new Set(readings.map(({ at }) => dayNumber(at, timeZone)));
   const { from, to } = spanToRecheck(readings, alerts);
-  // A day to each side shows the rules what came just before and after.
-  const span = spanOfDays(dayNumber(from, timeZone) - 1, dayNumber(to, timeZone) + 1, timeZone);
-  const remaining = await readingsBetween(ctx.db, member.id, kind, span);
+  const span = spanOfDays(dayNumber(from, timeZone), dayNumber(to, timeZone), timeZone);
+  const [within, beside] = await Promise.all([
+    readingsBetween(ctx.db, member.id, kind, span),
+    kind === 'steps' ? [] : readingsBeside(ctx.db, member.id, kind, span),
+  ]);
+  const remaining = [...within, ...beside];
   await clearRollups(ctx.db, member.id, kind, [...days]);
   const onThoseDays = remaining.filter(({ at }) => days.has(dayNumber(at, timeZone)));
   await addingToRollups(ctx, member.id, onThoseDays).execute(ctx.db);

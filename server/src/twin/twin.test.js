@@ -72,6 +72,15 @@ test('a late pulse is judged between the readings around it', async () => {
   assert.deepEqual(named((await sync([pulse(107, 80)])).alerts), ['hr_high warn']);
 });
 
+test('deleting a calm pulse from among fast ones makes them three in a row', async () => {
+  const { family, manual, sync, alerts } = await newMember();
+  const calm = manual('hr', 70, 30, { id: randomUUID() });
+  await sync([manual('hr', 105, 6 * A_DAY), manual('hr', 106, 3 * A_DAY), calm, manual('hr', 107)]);
+  assert.deepEqual(await alerts(), []);
+  await family.delete(`/vitals/${calm.id}`);
+  assert.deepEqual(named(await alerts()), ['hr_high warn']);
+});
+
 test('oxygen and glucose are judged in the unit that they came in', async () => {
   const { sensed, sync, series } = await newMember();
   const mg = (value, ago) => sensed('glucose', value, ago, { unit: 'mg/dL' });

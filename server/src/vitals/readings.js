@@ -53,15 +53,20 @@ export async function readingsBetween(db, memberId, kind, { from, to }, { withDe
   return rows.map(readingOf);
 }
 
-/** The readings that thresholds see between two times, and two more to each side. */
-export async function readingsAround(db, memberId, kind, { from, to }) {
-  const counted = selectCounted(db, memberId, kind);
+/** The two readings that thresholds see before a span of time, and the two after it. */
+export async function readingsBeside(db, memberId, kind, { from, to }) {
+  const counted = selectCounted(db, memberId, kind).limit(2);
   const rows = await Promise.all([
-    counted.where('takenAt', '<', new Date(from)).orderBy('takenAt', 'desc').limit(2).execute(),
-    during(counted, from, to).execute(),
-    counted.where('takenAt', '>', new Date(to)).orderBy('takenAt').limit(2).execute(),
+    counted.where('takenAt', '<', new Date(from)).orderBy('takenAt', 'desc').execute(),
+    counted.where('takenAt', '>', new Date(to)).orderBy('takenAt').execute(),
   ]);
   return rows.flat().map(readingOf);
+}
+
+/** Those, and all that thresholds see inside the span. */
+export async function readingsAround(db, memberId, kind, span) {
+  const rows = await during(selectCounted(db, memberId, kind), span.from, span.to).execute();
+  return [...rows.map(readingOf), ...(await readingsBeside(db, memberId, kind, span))];
 }
 
 /** The stored readings whose `id` or `externalId` is one of these. */
