@@ -1,9 +1,8 @@
 import { foldSearch } from '../common/input.js';
 import { toBase } from '../vitals/kinds.js';
+import { HOME_METER_LIMIT } from '../vitals/reading.js';
 import { THRESHOLD_RULES } from '../vitals/thresholds.js';
 
-/** No meter shows more than this in mmol/L, so a larger glucose is in mg/dL. */
-const HIGHEST_MMOL = 33.4;
 const NOT_A_DURATION = String.raw`(?!\d|\s*(?:hour|day|week|month|year|time|ساع|ايام|يوم|اسب|اساب|شه|سن|مر))`;
 const after = (words, number) =>
   new RegExp(String.raw`(?:${words})\D{0,20}?(?<!type |نوع )${number}${NOT_A_DURATION}`);
@@ -19,7 +18,7 @@ export function quotesUrgentReading(text) {
   const folded = foldSearch(text);
   return Object.entries(PATTERNS).some(([vital, pattern]) => {
     const [, value, value2] = (pattern.exec(folded) ?? []).map(Number);
-    const inMgDl = vital === 'glucose' && value > HIGHEST_MMOL;
+    const inMgDl = vital === 'glucose' && value > HOME_METER_LIMIT;
     const reading = { value: inMgDl ? toBase(value, 'mg/dL') : value, value2 };
     return THRESHOLD_RULES.some(
       rule => rule.vital === vital && rule.judge(reading, []) === 'urgent',
