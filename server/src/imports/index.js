@@ -4,6 +4,7 @@ import { field, joi } from '@rafiq/rules/common/schema';
 import { staff } from '../core/access.js';
 import { listQuery, page } from '../core/page.js';
 import * as benefits from './kinds/benefits.js';
+import * as claims from './kinds/claims.js';
 import * as members from './kinds/members.js';
 import * as providers from './kinds/providers.js';
 import { mergeStaged } from './merge.js';
@@ -12,7 +13,7 @@ import { stageFile } from './staging.js';
 import texts from './texts.js';
 import { acceptFiles, FILE_TYPES } from './upload.js';
 
-const KINDS = { members, benefits, providers };
+const KINDS = { members, benefits, providers, claims };
 const IMPORTERS = [...new Set(Object.values(KINDS).flatMap(kind => kind.roles))];
 
 /** Reads `name=name_en,code=id` into `{ name: 'name_en', code: 'id' }`. */

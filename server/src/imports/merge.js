@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { lock } from '../core/db/sql.js';
+import { applyAllOrNone } from './all-or-none.js';
 import { MAX_LISTED } from './limits.js';
 import { runAll, snakeCase } from './sql.js';
 
@@ -50,24 +51,60 @@ async function summarize({ db, query }, { outcome }) {
   return { ...rows[0], changes: changes.rows };
 }
 
+async function mergeAsSet(ctx, kind) {
+  const { id, refused, errors } = ctx.prepared;
+  await loadIncoming(ctx, kind, id);
+  await kind.compare?.(ctx);
+  errors.push(...(await faultsAcrossRows(ctx, kind, refused)));
+  if (errors.length) return undefined;
+  const summary = await summarize(ctx, kind);
+  if (!ctx.query.dryRun) await kind.apply(ctx);
+  return summary;
+}
+
+/** For a kind whose rows go through another feature's rules, by its `applyRow`. */
+async function mergeRowByRow(ctx, kind) {
+  const { id, errors } = ctx.prepared;
+  const batches = await ctx.db
+    .selectFrom('importBatches')
+    .select('rows')
+    .where('runId', '=', id)
+    .execute();
+  const rows = batches.flatMap(batch => batch.rows).sort((a, b) => a.line - b.line);
+  const items = rows.map(({ line, ...value }) => ({
+    row: line,
+    apply: trial => kind.applyRow(trial, value),
+  }));
+  const { results, ...counts } = await applyAllOrNone(ctx, items, errors);
+  const changes = results.filter(({ action }) => action !== 'none').slice(0, MAX_LISTED);
+  return { ...counts, changes };
+}
+
+/** An answer's `errors`, in the file's order and the caller's language. */
+export const presentErrors = ({ t }, errors) =>
+  errors
+    .sort((a, b) => a.row - b.row)
+    .slice(0, MAX_LISTED)
+    .map(({ row, column, code, params }) => ({
+      row,
+      column,
+      message: t(`errors.${code}`, params),
+    }));
+
 /**
  * The short half of an import, in one write: compares the parked rows with one another and with what
  * is stored, then stores all of them or, after any error, none.
  */
 export async function mergeStaged(ctx, kindName, kind) {
-  const { id, refused, complete, ignoredColumns = [], errors } = ctx.prepared;
+  const { id, complete, ignoredColumns = [], errors } = ctx.prepared;
   const { dryRun } = ctx.query;
-  let summary = { created: 0, updated: 0, unchanged: 0 };
-  if (complete) {
-    await lock(ctx.db, `import ${kindName}`);
-    await loadIncoming(ctx, kind, id);
-    await kind.compare?.(ctx);
-    errors.push(...(await faultsAcrossRows(ctx, kind, refused)));
-  }
-  if (!errors.length) {
-    summary = await summarize(ctx, kind);
-    if (!dryRun) await kind.apply(ctx);
-  }
+  await lock(ctx.db, `import ${kindName}`);
+  const merge = kind.applyRow ? mergeRowByRow : mergeAsSet;
+  const summary = (complete && (await merge(ctx, kind))) || {
+    created: 0,
+    updated: 0,
+    unchanged: 0,
+  };
 
   const { changes, ...counts } = summary;
   const status = errors.length ? 'refused' : 'done';
@@ -83,13 +120,6 @@ export async function mergeStaged(ctx, kindName, kind) {
     ...(dryRun && { dryRun, changes }),
     ...(ignoredColumns.length && { ignoredColumns }),
     ...(errors.length >= MAX_LISTED && { moreErrors: true }),
-    errors: errors
-      .sort((a, b) => a.row - b.row)
-      .slice(0, MAX_LISTED)
-      .map(({ row, column, code, params }) => ({
-        row,
-        column,
-        message: ctx.t(`errors.${code}`, params),
-      })),
+    errors: presentErrors(ctx, errors),
   };
 }

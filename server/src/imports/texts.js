@@ -107,6 +107,18 @@ const ROW = {
     en: 'This period overlaps the member’s period {{other}} on the same policy. Keep that startDate to change it, or end it first.',
     ar: 'تتداخل هذه الفترة مع فترة العضو {{other}} في الوثيقة نفسها. استخدم تاريخ بدايتها لتعديلها، أو أنهِها أولًا.',
   },
+  importOtherBill: {
+    en: 'This number already belongs to {{reference}}, whose member, date, amount or services differ.',
+    ar: 'هذا الرقم يخص {{reference}}، وفيه عضو أو تاريخ أو مبلغ أو خدمات مختلفة.',
+  },
+  importDecided: {
+    en: '{{reference}} has already been decided otherwise. Reopen it first.',
+    ar: 'صدر في {{reference}} قرار مختلف. أعد فتحه أولًا.',
+  },
+  importOtherPayout: {
+    en: 'This pays {{given}}, but the member’s Table of Benefits gives {{ours}}. Check the eligible amount, the benefit’s copay and what is left of its limit.',
+    ar: 'المبلغ المعتمد هنا {{given}}، وجدول منافع العضو يعطي {{ours}}. راجع المبلغ المستحق ونسبة التحمّل والمتبقي من حد المنفعة.',
+  },
   importCopayDecimals: {
     en: 'A copay has at most two decimal places.',
     ar: 'لنسبة التحمّل خانتان عشريتان على الأكثر.',

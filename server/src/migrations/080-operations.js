@@ -23,6 +23,19 @@ export const up = script(`
   );
   create index on import_batches (run_id);
 
+  -- A FHIR resource that was taken in, and the claim or pre-approval that it made or decided.
+  create table fhir_resources (
+    key text primary key,
+    digest text not null,
+    member_id uuid not null references members,
+    resource_id text,
+    use text not null,
+    record_id uuid not null,
+    services jsonb,
+    pre_auth_ref text
+  );
+  create index on fhir_resources (member_id);
+
   create index on sms_codes (created_at);
   create index on idempotency (created_at);
   create index on sessions (rotated_at);

@@ -52,6 +52,7 @@ export async function* readRecords(file, kind, options, onHeader) {
   const { keys } = kind.row.describe();
   const columns = Object.keys(keys);
   const required = columns.filter(name => keys[name].flags?.presence === 'required');
+  const limit = kind.maxRows ?? MAX_ROWS;
   const spill = await openScratch();
   try {
     const header = await findHeader(await sheetsOf(file, spill), { ...options, columns, required });
@@ -59,7 +60,7 @@ export async function* readRecords(file, kind, options, onHeader) {
     const repeatsHeader = cells => header.cells.every((heading, at) => heading === cells[at]);
     for await (const { number: row, cells, share } of header.sheet.rows()) {
       if (row <= header.number || isBlank(cells) || repeatsHeader(cells)) continue;
-      if (row - header.number > MAX_ROWS) throw new Problem('importRows', { limit: MAX_ROWS, row });
+      if (row - header.number > limit) throw new Problem('importRows', { limit, row });
       yield { row, share, ...readRow(kind, header, cells, options) };
     }
   } finally {
