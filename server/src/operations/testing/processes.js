@@ -15,7 +15,7 @@ export const killAll = () => Promise.all([...running].map(stop => stop('SIGKILL'
 /** Runs a `rafiq` command to its end and gives what it printed. A failure has `stderr`. */
 export const rafiq = async (env, ...args) =>
   (
-    await promisify(execFile)(process.execPath, [RAFIQ, ...args], {
+    await promisify(execFile)(process.execPath, [env.RAFIQ_BIN ?? RAFIQ, ...args], {
       env: environment(env),
       timeout: PATIENCE_MS,
     })
@@ -23,7 +23,9 @@ export const rafiq = async (env, ...args) =>
 
 /** Starts `rafiq serve` or `rafiq demo` in a process of its own, and waits until it listens. */
 export async function startRafiq(env, command) {
-  const child = spawn(process.execPath, [RAFIQ, command], { env: environment(env) });
+  const child = spawn(process.execPath, [env.RAFIQ_BIN ?? RAFIQ, command], {
+    env: environment(env),
+  });
   const exited = once(child, 'exit');
   const stop = async signal => {
     child.kill(signal);
