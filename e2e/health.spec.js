@@ -91,6 +91,8 @@ test('acceptance 6: a goal of 8,000 steps is met by syncing 8,200', async ({ app
   await app.open('goals');
   await app.see('In progress');
 
+  await app.open('devices');
+  await app.see('No devices connected');
   await app.page.evaluate(
     at => {
       globalThis.healthStandIn.reset({ invented: false, refused: ['glucose'] });
@@ -98,8 +100,6 @@ test('acceptance 6: a goal of 8,000 steps is met by syncing 8,200', async ({ app
     },
     Date.parse(`${server.today()}T05:00:00Z`),
   );
-  await app.open('devices');
-  await app.see('No devices connected');
   await app.tap('Connect Health Connect');
   await app.see('Synced 1 reading');
   await app.see('Not allowed: Glucose');
@@ -127,7 +127,7 @@ test('a glucose in the wrong unit is asked about, and a condition moves the risk
   await app.tap('Add a condition');
   await app.tap('Asthma');
   await app.tap('Save condition');
-  await app.see('Self-reported');
+  await app.see(/^Self-reported$/);
   await app.open('risk');
   await expect(app.page.getByRole('progressbar', { name: 'Asthma' })).toBeVisible();
   await app.tap('Conditions');
@@ -135,4 +135,44 @@ test('a glucose in the wrong unit is asked about, and a condition moves the risk
   await app.see(/^Resolved$/);
   await app.open('risk');
   await expect(app.page.getByRole('progressbar', { name: 'Asthma' })).toHaveCount(0);
+});
+
+test('a device syncs on opening and in the background, for the member it was connected for', async ({
+  app,
+  server,
+}) => {
+  const family = await server.family();
+  const standIn = (name, argument) =>
+    app.page.evaluate(([call, value]) => globalThis.healthStandIn[call](value), [name, argument]);
+  const at = Date.parse(`${server.today()}T06:00:00Z`);
+  await app.signIn(family);
+  await app.open('devices');
+  await app.see('No devices connected');
+  await standIn('set', { status: 'missing' });
+  await app.restart();
+  await app.open('devices');
+  await app.see('Health data is not available on this phone');
+
+  const refused = ['hr', 'resting', 'bp', 'glucose', 'spo2', 'weight', 'steps'];
+  await standIn('reset', { invented: false, refused });
+  await app.restart();
+  await app.open('devices');
+  await app.tap('Connect Health Connect');
+  await app.see('Rafiq may not read your health data');
+  await app.tap('Open settings');
+  await app.tap('Connect Health Connect');
+  await app.see('Everything is up to date');
+
+  await standIn('add', [{ type: 'weight', at, value: 81 }]);
+  await app.restart();
+  await expect.poll(() => readingsOf(family, 'weight')).toMatchObject([{ value: 81 }]);
+  await app.open('devices');
+  await app.see('Synced 1 reading');
+
+  await app.open(`health?memberId=${family.child.id}`);
+  await standIn('add', [{ type: 'glucose', at, value: 48 }]);
+  await app.page.evaluate(() => globalThis.grantBackgroundTime({ headless: true }));
+  await app.see('Take fast sugar now');
+  expect(await alertsOf(family, family.principal)).toMatchObject([{ kind: 'glucose_low' }]);
+  expect(await alertsOf(family, family.child)).toEqual([]);
 });

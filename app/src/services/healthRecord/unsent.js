@@ -75,6 +75,8 @@ export function withUnsent({ memberId, age, twin }, writes) {
   };
   for (const write of writes) {
     if (write.lane !== laneOf(memberId) || !STEPS[write.kind]) continue;
+    // A dangerous reading is dangerous even if the server refuses it.
+    if (write.refusal && write.kind !== 'readings') continue;
     const now = new Date(write.createdAt).getTime();
     state = STEPS[write.kind](state, write, { now, age, usual });
   }

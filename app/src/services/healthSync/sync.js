@@ -156,6 +156,7 @@ function passOver({ store, link: first, member, timeZone, userId }) {
 
 async function run(link) {
   const { userId } = useSession.getState();
+  if (!link) return null;
   const { store } = await openHealthStore();
   if (!store) return 'missing';
   const { allowed } = await store.access();
@@ -190,7 +191,10 @@ async function runOnce() {
   const link = useSession.getState().userId && (await readLink());
   if (!link) return;
   useSync.setState({ ...IDLE, running: true });
-  const outcome = await run(link).catch(error => (error === STOPPED ? null : error));
+  const attempt = current => run(current).catch(error => (error === STOPPED ? null : error));
+  let outcome = await attempt(link);
+  // The network may have come back while the store was read.
+  if (outcome === 'offline' && isOnline()) outcome = await attempt(await readLink());
   if (outcome === 'done' || useSync.getState().stored) refresh(HEALTH_PATHS);
   useSync.setState({ running: false, outcome });
 }

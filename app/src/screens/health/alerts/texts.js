@@ -4,7 +4,6 @@ export default {
   writes: { acknowledge: text('Acknowledging an alert', 'تأكيد الاطلاع على تنبيه') },
   alerts: {
     title: text('Alerts', 'التنبيهات'),
-    hint: text('What was noticed, and what to do', 'ما لاحظناه وما عليك فعله'),
     one: text('Health alert', 'تنبيه صحي'),
     latest: text('Latest health alert', 'آخر تنبيه صحي'),
     seeOpen: text('See all {{open}} open alerts', 'اعرض كل التنبيهات المفتوحة ({{open}})'),

@@ -7,24 +7,33 @@ const INSET = 9;
 const LEAST_SPAN = { hr: 20, bp: 40, glucose: 3, spo2: 6, steps: 1000, weight: 3 };
 
 function roundStep(span) {
-  const size = 10 ** Math.floor(Math.log10(span / 4));
-  return [1, 2, 5, 10].map(times => times * size).find(step => span / step <= 4.5);
+  const size = 10 ** Math.floor(Math.log10(span / 5));
+  return [1, 2, 5, 10].map(times => times * size).find(step => span / step <= 5);
 }
 
 /** The scale's ends in base units, and the thresholds that are near enough to be drawn. */
 function rangeOf(kind, items, usual) {
-  const values = [
-    ...items.flatMap(({ min, max, min2 }) => [min, max, min2]),
-    ...Object.values(usual ?? {}),
-    kind === 'steps' ? 0 : null,
-  ].filter(value => value != null);
-  let [low, high] = [Math.min(...values), Math.max(...values)];
-  const reach = Math.max(high - low, LEAST_SPAN[kind]) * (kind === 'spo2' ? 2 : 0.4);
+  const extent = values => {
+    const present = values.filter(value => value != null);
+    return [Math.min(...present), Math.max(...present)];
+  };
+  const [least, most] = extent([
+    ...items.flatMap(({ min, max }) => [min, max]),
+    usual?.low,
+    usual?.high,
+  ]);
+  // The thresholds of blood pressure are systolic, so the diastolic track brings none into view.
+  const reach = Math.max(most - least, LEAST_SPAN[kind]) * (kind === 'spo2' ? 2 : 0.4);
   const lines = CHART_LINES[kind].filter(
-    ({ value }) => value >= low - reach && value <= high + reach,
+    ({ value }) => value >= least - reach && value <= most + reach,
   );
-  low = Math.min(low, ...lines.map(line => line.value));
-  high = Math.max(high, ...lines.map(line => line.value));
+  const [low, high] = extent([
+    kind === 'steps' ? 0 : least,
+    most,
+    usual?.low2,
+    ...items.map(({ min2 }) => min2),
+    ...lines.map(({ value }) => value),
+  ]);
   const spare = Math.max(0, LEAST_SPAN[kind] - (high - low)) / 2;
   return { low: Math.max(0, low - spare), high: high + spare, lines };
 }

@@ -7,7 +7,6 @@ export default {
   },
   conditions: {
     title: text('Conditions', 'الحالات الصحية'),
-    hint: text('Diagnoses, and what you report yourself', 'التشخيصات وما تسجّله بنفسك'),
     none: text('No conditions recorded', 'لا حالات مسجّلة'),
     noneHint: text(
       'Add any that a doctor has told you of, so that your twin knows what to watch.',

@@ -16,10 +16,10 @@ export default {
     promises: {
       reads: text('Six vitals, read only', 'ستة مؤشرات، للقراءة فقط'),
       readsHint: text(
-        'Heart rate, blood pressure, glucose, blood oxygen, steps and weight, from the last 90 days on.',
+        'Heart rate, blood pressure, glucose, blood oxygen, steps and weight, going back 90 days.',
         'النبض وضغط الدم والسكر والأكسجين والخطوات والوزن، بدءًا من آخر 90 يومًا.',
       ),
-      whose: text('Saved as {{name}}’s', 'تُحفظ في سجل {{name}}'),
+      whose: text('Saved in {{name}}’s record', 'تُحفظ في سجل {{name}}'),
       whoseHint: text(
         'This phone’s health data belongs to one person. If it is someone else’s, switch person first.',
         'بيانات هذا الهاتف الصحية تخص شخصًا واحدًا. إن كانت لغيره فبدّل الشخص أولًا.',
@@ -47,9 +47,9 @@ export default {
       'Rafiq cannot tell you of a dangerous reading until you open it.',
       'لن يتمكن رفيق من تنبيهك إلى قراءة خطرة حتى تفتحه.',
     ),
-    belongsTo: text('Saved as {{name}}’s readings', 'تُحفظ القراءات في سجل {{name}}'),
+    belongsTo: text('Saved in {{name}}’s record', 'تُحفظ القراءات في سجل {{name}}'),
     lastSync: text('Last sync: {{when}}', 'آخر مزامنة: {{when}}'),
-    neverSynced: text('No whole sync yet', 'لم تكتمل أي مزامنة بعد'),
+    neverSynced: text('Not fully synced yet', 'لم تكتمل أي مزامنة بعد'),
     syncNow: text('Sync now', 'زامن الآن'),
     reading: text('Syncing: {{vital}}', 'جارٍ مزامنة {{vital}}'),
     synced: text('Synced {{readings}}', 'تمت المزامنة: {{readings}}'),

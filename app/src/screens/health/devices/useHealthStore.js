@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { openHealthStore } from '../../../services/healthStore';
-import { askPermission } from '../../../services/permissions';
+import { notificationsAllowed } from '../../../services/permissions';
 
 async function inspect() {
   const { status, store } = await openHealthStore();
-  const notifying = await askPermission('notifications');
+  const notifying = await notificationsAllowed();
   return { status, store, notifying, ...(await store?.access()) };
 }
 

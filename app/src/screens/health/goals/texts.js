@@ -4,7 +4,6 @@ export default {
   writes: { goal: text('New goal', 'هدف جديد'), goalRemoved: text('Deleting a goal', 'حذف هدف') },
   goals: {
     title: text('Goals', 'الأهداف'),
-    hint: text('Set a target and follow your progress', 'حدّد هدفًا وتابع تقدّمك'),
     none: text('No goals yet', 'لا أهداف بعد'),
     noneHint: text('Set one, such as 8,000 steps in a day.', 'حدّد هدفًا، مثل 8,000 خطوة في اليوم.'),
     add: text('Set a goal', 'حدّد هدفًا'),

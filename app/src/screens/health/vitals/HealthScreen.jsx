@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
 import HeroCard from '../../../components/common/HeroCard';
 import Icon from '../../../components/common/Icon';
 import Loaded from '../../../components/common/Loaded';
@@ -8,10 +10,12 @@ import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
 import Stack from '../../../components/common/Stack';
+import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import { openDocument } from '../../../navigation/openDocument';
+import { radius, space } from '../../../styles/tokens';
 import AlertCard from '../alerts/AlertCard';
 import { openAlerts } from '../alerts/openAlerts';
 import { useRecord, useUnits } from '../shared/useRecord';
@@ -50,42 +54,47 @@ const Hero = ({ member, risk }) => {
   );
 };
 
-const Links = ({ member }) => {
+const SHORTCUTS = {
+  alerts: 'bell-outline',
+  goals: 'flag-checkered',
+  conditions: 'clipboard-pulse-outline',
+};
+
+const Shortcuts = () => {
+  const { t } = useText();
+  return (
+    <Stack row wrap align="stretch" gap={10}>
+      {Object.entries(SHORTCUTS).map(([name, icon]) => (
+        <Card key={name} onPress={opening(name)} style={styles.shortcut}>
+          <Icon name={icon} color="primary" />
+          <Text variant="label" color="heading" center>
+            {t(`${name}.title`)}
+          </Text>
+        </Card>
+      ))}
+    </Stack>
+  );
+};
+
+const SummaryRow = ({ member }) => {
   const { t } = useText();
   const unitOf = useUnits();
   const { days } = useRange();
-  const openSummary = () =>
+  const units = { glucoseUnit: unitOf('glucose'), weightUnit: unitOf('weight') };
+  const open = () =>
     openDocument({
       title: t('health.summary'),
       path: '/twin/summary',
-      params: {
-        memberId: member.id,
-        days,
-        glucoseUnit: unitOf('glucose'),
-        weightUnit: unitOf('weight'),
-      },
+      params: { memberId: member.id, days, ...units },
       fileName: 'health-summary.pdf',
     });
-  const row = (name, icon) => (
-    <Row
-      icon={icon}
-      title={t(`${name}.title`)}
-      subtitle={t(`${name}.hint`)}
-      onPress={opening(name)}
-    />
-  );
   return (
-    <Section title={t('health.record')}>
-      {row('alerts', 'bell-outline')}
-      {row('goals', 'flag-checkered')}
-      {row('conditions', 'clipboard-pulse-outline')}
-      <Row
-        icon="file-document-outline"
-        title={t('health.summary')}
-        subtitle={t('health.summaryHint', { days: t('health.days', { count: days }) })}
-        onPress={openSummary}
-      />
-    </Section>
+    <Row
+      icon="file-document-outline"
+      title={t('health.summary')}
+      subtitle={t('health.summaryHint', { days: t('health.days', { count: days }) })}
+      onPress={open}
+    />
   );
 };
 
@@ -111,6 +120,7 @@ const HealthScreen = () => {
         />
       )}
       <Hero member={member} risk={record.twin?.risk} />
+      <Shortcuts />
       <ReadOnlyNotice member={member} />
       <Loaded query={query}>
         {twin => (
@@ -132,9 +142,20 @@ const HealthScreen = () => {
           </>
         )}
       </Loaded>
-      <Links member={member} />
+      <SummaryRow member={member} />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: 88,
+    alignItems: 'center',
+    padding: space.sm,
+    gap: 2,
+    borderRadius: radius.row,
+  },
+});
 
 export default HealthScreen;

@@ -1,3 +1,4 @@
+import { daysBetween } from '@rafiq/rules/common/calendar';
 import { describeFactor } from '@rafiq/rules/vitals/describe';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/common/Card';
@@ -19,6 +20,7 @@ import RiskRing from './RiskRing';
 const FACTOR_TONES = { age: 'neutral', condition: 'primary', alert: 'waiting' };
 const BAR_HEIGHT = 72;
 
+/** Each score stands until the next, so a step is as wide as it lasted. */
 const History = ({ history }) => {
   const { t, date } = useText();
   const top = Math.max(25, ...history.map(({ score }) => score));
@@ -28,11 +30,15 @@ const History = ({ history }) => {
   return (
     <Card title={t('risk.history')} icon="chart-timeline-variant">
       <LeftToRight accessible role="img" aria-label={ends.join(t('health.listComma'))}>
-        <Stack row gap={1} align="flex-end" justify="space-between" style={styles.bars}>
-          {history.map(day => (
+        <Stack row gap={0} align="flex-end" style={styles.bars}>
+          {history.map((day, index) => (
             <View
               key={day.date}
-              style={[styles.bar, { height: 2 + (day.score / top) * BAR_HEIGHT }]}
+              style={[
+                styles.bar,
+                { flex: daysBetween(day.date, history[index + 1]?.date ?? day.date) || 1 },
+                { height: 2 + (day.score / top) * BAR_HEIGHT },
+              ]}
             />
           ))}
         </Stack>
@@ -87,7 +93,7 @@ const RiskScreen = () => {
 
 const styles = StyleSheet.create({
   bars: { marginBottom: 4 },
-  bar: { flex: 1, maxWidth: 40, borderRadius: 2, backgroundColor: colors.primarySoft },
+  bar: { borderTopWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });
 
 export default RiskScreen;

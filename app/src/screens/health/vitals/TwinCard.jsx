@@ -56,8 +56,8 @@ const TwinCard = ({ twin, age }) => {
       age >= ADULT_AGE && {
         icon: 'radar',
         tone: illness ? 'waiting' : watch === 'quiet' ? 'primary' : 'neutral',
-        title: illness ? describeAlert(illness, t).title : t('insight.watch.title'),
-        subtitle: illness ? describeAlert(illness, t).seen : t(`insight.watch.${watch}`),
+        title: t('insight.watch.title'),
+        subtitle: illness ? describeAlert(illness, t).title : t(`insight.watch.${watch}`),
       },
     ],
     ['glucose', useForecastRow(twin)],

@@ -7,7 +7,6 @@ export default {
   },
   health: {
     vitals: text('Vitals', 'المؤشرات الحيوية'),
-    record: text('Health record', 'السجل الصحي'),
     range: text('Period', 'المدة'),
     days: counted(['day', 'days'], ['يوم واحد', 'يومان', 'أيام', 'يومًا', 'يوم']),
     readings: counted(

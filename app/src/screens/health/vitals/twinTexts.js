@@ -53,11 +53,8 @@ export default {
       'Many adults with diabetes aim for over 70% in range, under 4% low and variability of 36% or less. Your doctor sets your own targets. The estimate can differ from a lab test.',
       'يستهدف كثير من البالغين المصابين بالسكري أكثر من 70% ضمن النطاق، وأقل من 4% انخفاضًا، وتذبذبًا لا يتجاوز 36%. طبيبك يحدد أهدافك، وقد يختلف التقدير عن تحليل المختبر.',
     ),
-    pressure: text('Home average {{value}}', 'متوسط الضغط المنزلي {{value}}'),
-    pressureOver: text(
-      'Blood pressure in the last 7 days: {{readings}}',
-      'آخر 7 أيام: {{readings}}',
-    ),
+    pressure: text('Home blood pressure averages {{value}}', 'متوسط الضغط المنزلي {{value}}'),
+    pressureOver: text('Last 7 days: {{readings}}', 'آخر 7 أيام: {{readings}}'),
   },
   risk: {
     title: text('Risk score', 'مؤشر الخطورة'),
