@@ -41,6 +41,7 @@ const holds = (rule, concepts) =>
  */
 export function understand(text, namesBenefit = () => false) {
   const { words, concepts, unknown } = read(text);
+  const keywords = keywordsOf(text);
   const corrected = words.join(' ');
   const followsUp =
     concepts.has('again') &&
@@ -49,11 +50,15 @@ export function understand(text, namesBenefit = () => false) {
     [...concepts].every(concept => FRAME.has(concept));
   if (namesBenefit(corrected)) concepts.add('listed').add('service');
   if (unknown.length) concepts.add('unknown');
-  if (unknown.length > 1 && !concepts.has('mine') && !concepts.has('plan'))
+  if (
+    unknown.length > Math.max(1, keywords.length / 2) &&
+    !concepts.has('mine') &&
+    !concepts.has('plan')
+  )
     concepts.add('elsewhere');
   if (unknown.some(word => DISEASE.test(word))) concepts.add('symptom');
   if (/\d/.test(corrected)) concepts.add('figure');
-  if (keywordsOf(text).length <= 3) concepts.add('brief');
+  if (keywords.length <= 3) concepts.add('brief');
   return {
     text,
     corrected,
