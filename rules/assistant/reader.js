@@ -47,7 +47,7 @@ const hasStem = (forms, stem) =>
  */
 export function createReader(vocabulary, central) {
   const { singles, stems, phrases, known } = compile(vocabulary);
-  const spellings = [...central, ...singles.keys(), ...known];
+  const spellings = [...new Set([...central, ...singles.keys(), ...known])];
   const stemsIn = forms => stems.filter(({ words }) => hasStem(forms, words[0]));
 
   function correct(word) {

@@ -11,10 +11,8 @@ const services = Object.values(KINDS)
   .map(({ words }) => words)
   .join();
 const CENTRAL = wordsOf('claim status policy مطالبة تأمين');
-const read = createReader(
-  { ...insuranceWords, ...healthWords, ...appWords, service: services },
-  CENTRAL,
-);
+/** Built on first use, so that it adds nothing to the start of the app or the server. */
+let read;
 
 /** Concepts that ask something about a subject without being one. */
 const FRAME = new Set(
@@ -40,6 +38,10 @@ const holds = (rule, concepts) =>
  * a text names a line of the member's table, which may use words that no vocabulary has.
  */
 export function understand(text, namesBenefit = () => false) {
+  read ??= createReader(
+    { ...insuranceWords, ...healthWords, ...appWords, service: services },
+    CENTRAL,
+  );
   const { words, concepts, unknown } = read(text);
   const keywords = keywordsOf(text);
   const corrected = words.join(' ');

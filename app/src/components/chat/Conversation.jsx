@@ -46,7 +46,10 @@ const Conversation = ({ thread, intro, placeholder, barred, onLink = followLink 
   const awaitsCompanion = thread.kind === 'ai' && isSending;
   // A message that waits for a connection or for the care team is checked here, on the phone.
   const unanswered = newest?.senderRole === 'member' && !awaitsCompanion ? newest.body : '';
-  const isEmergency = useMemo(() => understand(unanswered).isEmergency, [unanswered]);
+  const isEmergency = useMemo(
+    () => unanswered !== '' && understand(unanswered).isEmergency,
+    [unanswered],
+  );
   const dayOf = message => message?.sentAt && date(message.sentAt, 'day');
 
   return (
