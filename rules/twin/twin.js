@@ -32,11 +32,11 @@ function inUnitOf(readings, signal) {
  * @returns {{ kind: string, from: number, to: number }[]}
  */
 export function backfilledSpans(twin, readings) {
-  const known = knownReadings(twin);
-  return VITAL_KINDS.flatMap(kind => {
-    const newest = known.filter(reading => reading.kind === kind).pop()?.at ?? Infinity;
+  const newest = Object.fromEntries(knownReadings(twin).map(({ kind, at }) => [kind, at]));
+  const late = readings.filter(({ kind, at }) => at < (newest[kind] ?? Infinity));
+  return [...new Set(late.map(({ kind }) => kind))].flatMap(kind => {
     const own = readings.filter(reading => reading.kind === kind && isSummarised(reading));
-    if (!own.some(({ at }) => at < newest) || !own.some(isOutOfRange)) return [];
+    if (!own.some(isOutOfRange)) return [];
     const times = own.map(({ at }) => at);
     return { kind, from: Math.min(...times), to: Math.max(...times) };
   });

@@ -89,6 +89,8 @@ test('after 15 minutes unacknowledged it goes to the care team, with an SMS that
   assert.match(body, /997/);
   assert.doesNotMatch(body, /86|أكسجين/);
 
+  const briefing = await server.office('health', 'show', '--member-id', waiting.memberNo);
+  assert.match(briefing, /bp\W+150\/90 mmHg/);
   await server.office('alerts', 'close', waiting.id, '--note', 'Reached; cold hands');
   assert.deepEqual(await queueOf(family), []);
   assert.doesNotMatch(JSON.stringify([await alerts(), await family.get('/home')]), /cold hands/);

@@ -9,7 +9,7 @@ import { findReading } from '../vitals/readings.js';
 import { loadRecord } from './record.js';
 import { deleteReading, takeReadings } from './service.js';
 import { summaryPdf } from './summary.js';
-import { dashboardOf, presentRisk } from './views.js';
+import { briefingOf, dashboardOf, presentRisk } from './views.js';
 
 const READING =
   'Each is { kind, value, value2?, unit, takenAt, source, resting?, id?, externalId? }. ' +
@@ -36,7 +36,6 @@ const forCareTeam = (url, office, summary, query, answer) => ({
   },
 });
 
-const dashboard = ctx => dashboardOf(ctx, ctx.member, ctx.query.days);
 const riskProfile = async ctx => presentRisk(ctx, await loadRecord(ctx, ctx.member));
 const ofOneMember = joi.object({ memberId: field.id() });
 
@@ -75,7 +74,7 @@ export default [
     summary: 'The health dashboard: charts, usual ranges, signals, risk, alerts, goals and devices',
     access: ofMember(),
     query: ofDays,
-    handler: dashboard,
+    handler: ctx => dashboardOf(ctx, ctx.member, ctx.query.days),
   },
   {
     method: 'GET',
@@ -93,7 +92,13 @@ export default [
     query: ofOneMember,
     handler: riskProfile,
   },
-  forCareTeam('/staff/twin', 'health show', 'A member’s health dashboard', ofDays, dashboard),
+  forCareTeam(
+    '/staff/twin',
+    'health show',
+    'A member’s latest readings and alerts',
+    ofOneMember,
+    briefingOf,
+  ),
   forCareTeam(
     '/staff/twin/summary',
     'health summary',

@@ -1,6 +1,11 @@
 import { knownReadings } from '@rafiq/rules/twin/state';
 import { twinView } from '@rafiq/rules/twin/twin';
-import { describeFactor } from '@rafiq/rules/vitals/describe';
+import {
+  describeAlert,
+  describeFactor,
+  describeRange,
+  describeValue,
+} from '@rafiq/rules/vitals/describe';
 import { VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
 import { SENSOR_GAP } from '@rafiq/rules/vitals/thresholds';
 import { NEWEST_FIRST, presentRow, selectAlerts } from '../alerts/queries.js';
@@ -63,5 +68,32 @@ export async function dashboardOf(ctx, member, days) {
     devices,
     lastDeviceAt: record.lastDeviceAt,
     known: knownReadings(record.twin),
+  };
+}
+
+/** The dashboard in words, for someone on the care team who is about to call. */
+export async function briefingOf(ctx) {
+  const { t, member } = ctx;
+  const { vitals, alerts, risk, lastDeviceAt } = await dashboardOf(ctx, member, 1);
+  return {
+    memberId: member.id,
+    fullName: member.fullName,
+    riskScore: risk.score,
+    lastDeviceAt,
+    vitals: vitals
+      .filter(({ latest }) => latest)
+      .map(({ kind, latest, usual }) => ({
+        kind,
+        latest: describeValue(latest, latest.enteredUnit, t),
+        takenAt: latest.takenAt,
+        usual: usual && describeRange(usual, latest.enteredUnit, t),
+      })),
+    alerts: alerts.map(alert => ({
+      startedAt: alert.startedAt,
+      severity: alert.severity,
+      seen: describeAlert(alert, t).seen,
+      acknowledged: alert.acknowledged,
+      cause: alert.cause,
+    })),
   };
 }
