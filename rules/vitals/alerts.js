@@ -23,7 +23,7 @@ export const ALERT_CAUSES = ['exercise', 'travel', 'fasting', 'wrong_reading'];
 /** The rules need a member's alerts whose `lastAt` or `raisedAt` lies within this time of now. */
 export const ALERT_MEMORY = 15 * DAY;
 export const EPISODE_GAP = DAY;
-export const ESCALATE_AFTER = 15 * MINUTE;
+const ESCALATE_AFTER = 15 * MINUTE;
 
 const about = (vital, chartSpan) => ({ vital, chartSpan });
 
@@ -58,9 +58,6 @@ export const newAlert = ({ kind, severity, facts }, at, now) => ({
   acknowledgedAt: null,
   facts,
 });
-
-/** Whether an alert's episode is still going on. */
-export const isOngoing = (alert, now) => alert.endedAt == null && now - alert.lastAt <= EPISODE_GAP;
 
 /** When an alert goes to the care team unless acknowledged first, or null if it never does. */
 export const escalatesAt = ({ severity, facts, raisedAt, acknowledgedAt }) =>

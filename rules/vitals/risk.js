@@ -57,7 +57,7 @@ function alertFactors(alerts, now) {
   });
 }
 
-export function riskBand(score) {
+function riskBand(score) {
   if (score >= 50) return 'high';
   return score >= 25 ? 'moderate' : 'low';
 }
