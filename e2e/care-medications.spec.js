@@ -77,6 +77,7 @@ test('offline, a dependent’s medications open, and changes move the reminders 
   await app.offline();
   await app.restart();
   await app.open(`medications?memberId=${family.child.id}`);
+  await app.see('Refills left: 0');
   await app.tap('Edit Budesonide');
   await app.pick('Dose 1', '09:00');
   await app.tap('Save');
@@ -101,6 +102,8 @@ test('offline, a dependent’s medications open, and changes move the reminders 
   await app.tap('Remove this medicine');
   await app.tap('Delete');
   await remindsAt(app, ['09:00']);
+  await app.open(`dependents/${family.child.id}`);
+  await app.see('500 mg · 09:00');
 });
 
 test('a reminder that has drifted is put right at launch; reminders turn inexact when refused, and end at sign-out', async ({

@@ -95,3 +95,10 @@ test('a day’s doses come in order, and yesterday’s tick does not count', () 
     ],
   );
 });
+
+test('five medicines, three times daily, need 15 reminders however long they last', () => {
+  process.env.TZ = 'Asia/Riyadh';
+  const five = [0, 1, 2, 3, 4].map(n => medicine([`08:0${n}`, `14:0${n}`, `20:0${n}`]));
+  const plan = planReminders(five, new Date('2026-03-02T14:02:30+03:00'));
+  assert.deepEqual([plan.length, plan[0].time], [15, '14:03']);
+});

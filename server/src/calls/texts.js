@@ -9,6 +9,7 @@ export default {
       waiting: { en: 'Waiting for the other side to join…', ar: 'بانتظار انضمام الطرف الآخر…' },
       connected: { en: 'Connected', ar: 'متصل' },
       left: { en: 'The other side has left the call.', ar: 'غادر الطرف الآخر المكالمة.' },
+      hungUp: { en: 'You have left the call.', ar: 'غادرت المكالمة.' },
       ended: { en: 'The call has ended.', ar: 'انتهت المكالمة.' },
       refused: {
         en: 'This call link is not valid or has expired.',

@@ -3,7 +3,7 @@ export default {
     urgent: {
       connected: {
         title: { en: 'It is your turn', ar: 'حان دورك' },
-        body: { en: 'Open Rafiq to join the call.', ar: 'افتح رفيق للانضمام إلى المكالمة.' },
+        body: { en: 'Your call is ready to join.', ar: 'يمكنك الانضمام إلى المكالمة الآن.' },
       },
       failed: {
         title: { en: 'We could not connect your call', ar: 'تعذّر توصيل مكالمتك' },

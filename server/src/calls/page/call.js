@@ -119,5 +119,5 @@ socket.on('connect_error', ({ message }) => {
 });
 socket.on('disconnect', reason => reason === 'io server disconnect' && finish('ended'));
 socket.io.on('reconnect_failed', () => peer?.connectionState !== 'connected' && finish('failed'));
-byId('hangUp').onclick = () => finish('ended');
+byId('hangUp').onclick = () => finish('hungUp');
 show('connecting');

@@ -29,9 +29,10 @@ const CallScreen = ({ navigation, route: { params } }) => {
   });
 
   function onMessage(outcome) {
-    if (outcome !== 'ended') return fail();
+    const over = outcome === 'hungUp' || outcome === 'ended';
+    if (!over || !navigation.isFocused()) return fail();
     // If this is lost, the clinician's own end closes the session.
-    if (urgent) sendNow(`${path}/end`).catch(ignore);
+    if (urgent && outcome === 'hungUp') sendNow(`${path}/end`).catch(ignore);
     return navigation.goBack();
   }
 

@@ -34,7 +34,11 @@ const UrgentScreen = ({ navigation, route: { params } }) => {
     { keep: false, staleTime: 0 },
   );
   const session = data?.items[0];
-  const justFailed = session?.status === 'failed' && now() - new Date(session.createdAt) < HOUR;
+  const alertId = params?.alertId;
+  const justFailed =
+    session?.status === 'failed' &&
+    now() - new Date(session.createdAt) < HOUR &&
+    (!alertId || alertId === session.alertId);
 
   const join = connected =>
     navigation.navigate('Call', {
@@ -98,7 +102,7 @@ const UrgentScreen = ({ navigation, route: { params } }) => {
         />
       )}
       {!justFailed && !(session && isLive(session)) && (
-        <UrgentForm member={member} alertId={params?.alertId} onSubmit={queue} />
+        <UrgentForm member={member} alertId={alertId} onSubmit={queue} />
       )}
     </Screen>
   );

@@ -41,7 +41,7 @@ const MedicationsScreen = ({ navigation }) => {
         <Row
           icon="package-variant-closed"
           title={local(order)}
-          subtitle={`${leftToRight(order.reference)} · ${date(order.createdAt, 'shortDate')}`}
+          subtitle={`${date(order.createdAt, 'shortDate')} · ${leftToRight(order.reference)}`}
           trailing={<OrderPill order={order} />}
           onPress={() => navigation.navigate('Order', { id: order.id })}
         />

@@ -5,6 +5,7 @@ import Button from '../../../../components/common/Button';
 import Chips from '../../../../components/common/Chips';
 import Loaded from '../../../../components/common/Loaded';
 import Notice from '../../../../components/common/Notice';
+import Stack from '../../../../components/common/Stack';
 import Field from '../../../../components/form/Field';
 import Select from '../../../../components/form/Select';
 import { useText } from '../../../../hooks/useText';
@@ -36,7 +37,7 @@ const SlotPicker = ({ search, value, onChange }) => {
     <Loaded query={query} rows={1}>
       {() =>
         day ? (
-          <>
+          <Stack>
             <Field label={t('booking.day')}>
               <Select
                 label={t('booking.day')}
@@ -57,7 +58,7 @@ const SlotPicker = ({ search, value, onChange }) => {
             {query.hasNextPage && (
               <Button small kind="plain" title={t('booking.later')} onPress={query.fetchNextPage} />
             )}
-          </>
+          </Stack>
         ) : (
           <Notice message={t('booking.none')} />
         )

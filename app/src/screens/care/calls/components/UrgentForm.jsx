@@ -1,4 +1,5 @@
 import { urgentSchema } from '@rafiq/rules/booking/urgent';
+import { ID_PATTERN } from '@rafiq/rules/common/schema';
 import Avatar from '../../../../components/common/Avatar';
 import Card from '../../../../components/common/Card';
 import Row from '../../../../components/common/Row';
@@ -14,7 +15,12 @@ const UrgentForm = ({ member, alertId, onSubmit }) => {
   const form = useAppForm({
     schema: urgentSchema,
     defaultValues: { reason: alertId ? t('urgent.alertReason') : '' },
-    toInput: ({ reason }) => ({ memberId: member.id, reason, alertId }),
+    // Nothing about the alert may stand between the member and the doctor.
+    toInput: ({ reason }) => ({
+      memberId: member.id,
+      reason,
+      ...(ID_PATTERN.test(alertId) && { alertId }),
+    }),
   });
   return (
     <>
