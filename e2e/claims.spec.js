@@ -209,3 +209,41 @@ test('each fault gets an inline error, keeps the form and stores nothing', async
   await form.submit();
   await app.see('The next step is ours');
 });
+
+test('a bill in dollars is estimated at the published rate, and linked to its pre-approval', async ({
+  app,
+  server,
+}) => {
+  const family = await claimant(server);
+  const today = server.today();
+  await server.staff.put('/staff/exchange-rates', {
+    currency: 'USD',
+    rate: 3.75,
+    validFrom: today,
+  });
+  const { id } = await server.staff.post('/staff/pre-approvals', {
+    memberId: family.principal.id,
+    providerName: 'Harbour Imaging',
+    lines: [{ service: 'Knee MRI', requestedQty: 1 }],
+  });
+  await server.staff.post(`/staff/pre-approvals/${id}/decision`, {
+    lines: [{ service: 'Knee MRI', approvedQty: 1 }],
+  });
+  const form = claimForm(app);
+  await app.signIn(family);
+  await app.open('claims/new');
+  await form.fill({ date: today, amount: '400' });
+  await app.choose('Benefit', 'MRI');
+  await app.choose('Currency', 'USD');
+  await app.see('SAR 1,350.00');
+  await app.choose('Pre-approval', 'Harbour Imaging');
+  await app.notSee('This benefit needs a pre-approval');
+  await form.submit();
+  await app.see('The next step is ours');
+
+  const [claim] = (await family.get('/claims')).items;
+  expect(await move(server.staff, claim, 'approved')).toMatchObject({
+    approvedAmount: 1350,
+    preApprovalId: id,
+  });
+});

@@ -1,8 +1,8 @@
 const BOTH = ['claim', 'preApproval'];
 
 /**
- * Why something was refused, cut or held, and what the member can do about it. `uses` says where
- * staff may give it; `documents` are those that it asks for.
+ * Why something was refused, cut or held, and what the member can do about it. `uses` tells
+ * staff where it fits; `documents` are those that it asks for.
  */
 export const REASONS = {
   not_covered: {

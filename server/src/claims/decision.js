@@ -17,6 +17,7 @@ const UNDECIDED = {
   copayPct: null,
   rate: null,
   reason: null,
+  ineligibleReason: null,
   decidedBy: null,
   decidedOn: null,
 };
@@ -72,10 +73,12 @@ async function linkOf(ctx, claim, { preApprovalId = claim.preApprovalId, preAppr
   return link;
 }
 
-/** Why part of the bill is not eligible, or else why it was cut. */
-function reasonFor({ ineligible, overLimit }, given) {
-  if (ineligible) return given ?? 'items_not_covered';
-  return overLimit ? 'limit_used_up' : null;
+/** Why part of the bill is not eligible, and the main `reason` for paying less. */
+function reasonsFor({ claimed, ineligible, overLimit, payable }, given) {
+  const unnamed = ineligible === claimed ? 'not_covered' : 'items_not_covered';
+  const ineligibleReason = ineligible ? (given ?? unnamed) : null;
+  const limitDecides = overLimit && !(ineligible && payable);
+  return { ineligibleReason, reason: limitDecides ? 'limit_used_up' : ineligibleReason };
 }
 
 /**
@@ -117,10 +120,7 @@ export async function grant(ctx, claim, request) {
     benefitId: benefit.id,
     payoutCurrency: benefit.currency,
     copayPct: benefit.copayPct,
-    reason: reasonFor(
-      breakdown,
-      request.reason ?? (claim.breakdown?.ineligible ? claim.reason : null),
-    ),
+    ...reasonsFor(breakdown, request.reason ?? claim.ineligibleReason),
   });
 }
 
@@ -129,6 +129,7 @@ export async function reject(ctx, claim, { reason }) {
   await checkSecondReviewer(ctx, claim);
   return decide(ctx, claim, {
     reason,
+    ineligibleReason: reason,
     breakdown: refusedInFull(claim.amount),
     payoutCurrency: claim.currency,
   });

@@ -46,9 +46,13 @@ test('the status follows from the figures, and a correction releases the limit',
     overLimit: 160,
     payable: 480,
   });
-  const late = await move(staff, await family.file(), 'approved');
+  const late = await move(staff, await family.file(), 'approved', {
+    eligibleAmount: 900,
+    reason: 'cosmetic',
+  });
   assert.equal(late.status, 'rejected');
   assert.match(late.rejectionReason, /limit is used up/);
+  assert.equal((await family.claim(late)).ineligibleReason.code, 'cosmetic');
   const reopened = await move(staff, first, 'in_review');
   assert.deepEqual([reopened.approvedAmount, reopened.breakdown], [null, undefined]);
   assert.equal((await dentalUse(family)).used, 480);

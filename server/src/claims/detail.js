@@ -61,6 +61,7 @@ function presentDetail(ctx, claim, { related, timeline, receipts, payments }) {
     patient: { fullName, fullNameAr, memberNo },
     benefit: name && { name, nameAr },
     reason: explainReason(claim.reason),
+    ineligibleReason: explainReason(claim.ineligibleReason),
     next: nextSteps(claim, related.bankStatus),
     request: claim.request && {
       documents: claim.request.documents.map(describeDocument),
@@ -126,6 +127,9 @@ export async function staffDetailOf(ctx, claim) {
   const benefit = (await benefitsOf(db, cover)).find(({ id }) => id === claim.benefitId);
   return {
     ...detail,
+    reason: claim.reason,
+    ineligibleReason: claim.ineligibleReason,
+    receipts: detail.receipts.map(({ id, type, createdAt }) => ({ id, type, createdAt })),
     benefit: benefit ? presentBenefit(benefit) : null,
     externalId: claim.externalId,
     assignee: assignee?.name ?? null,

@@ -1,4 +1,4 @@
-import { explainPayout } from '@rafiq/rules/claims/explanation';
+import { describeRate, explainPayout } from '@rafiq/rules/claims/explanation';
 import { dateIn } from '@rafiq/rules/common/calendar';
 import { formatDate } from '@rafiq/rules/common/dates';
 import { leftToRight } from '@rafiq/rules/common/input';
@@ -40,7 +40,7 @@ export function explanationPdf(ctx, claim) {
         serviceDate: date(claim.serviceDate),
         benefit: claim.benefit && localized(claim.benefit, 'name', language),
         billed: money(claim.amount, claim.currency),
-        rate: claim.rate && leftToRight(`1 ${claim.currency} = ${claim.rate} ${payoutCurrency}`),
+        rate: describeRate(claim),
         decided: date(claim.decidedOn),
       }),
       { type: 'heading', text: `${t('payout.claimed')}: ${money(breakdown.claimed)}` },

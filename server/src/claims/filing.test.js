@@ -195,6 +195,19 @@ test(
   },
 );
 
+test('a HEIC sent as receipt.jpg reaches staff as a JPEG without its position', async () => {
+  // The demo's drawn receipt, with an invented position.
+  const heic = readFileSync(new URL('../../testing/receipt.heic', import.meta.url));
+  assert.ok((await sharp(heic).metadata()).exif);
+  const family = await claimant(server);
+  const { id } = await family.file({}, [named(heic)]);
+  const [path] = (await server.staff.get(`/staff/claims/${id}`)).attachments;
+  const { format, width, height, exif } = await sharp(await server.staff.get(path)).metadata();
+  assert.deepEqual([format, width, height, exif], ['jpeg', 400, 560, undefined]);
+  const cut = await family.tryFile({}, [named(heic.subarray(0, 1200))]);
+  assert.match(cut.body.error.fields.receipts, /damaged/);
+});
+
 test('a reply is taken only when asked for, and its repeat gets the first answer', async () => {
   const family = await claimant(server);
   const claim = await family.file();

@@ -30,6 +30,7 @@ export const up = script(`
     copay_pct numeric(5, 2),
     rate text,
     reason text,
+    ineligible_reason text,
     decided_by uuid,
     decided_on date,
     appeal_status text,

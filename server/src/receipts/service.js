@@ -37,12 +37,8 @@ async function readAll({ uploads, crypto }) {
   for (const [index, { bytes }] of uploads.entries()) {
     const type = types[index];
     const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
-    const content =
-      type === PDF
-        ? { image: bytes }
-        : await decode({ bytes, type }).catch(() => {
-            throw new Problem('receiptDamaged', { position: index + 1 });
-          });
+    const content = type === PDF ? { image: bytes } : await decode({ bytes, type });
+    if (!content) throw new Problem('receiptDamaged', { position: index + 1 });
     files.push({
       ...content,
       id: randomUUID(),

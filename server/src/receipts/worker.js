@@ -17,7 +17,7 @@ async function decodable(bytes, type) {
  * An image as an upright JPEG without metadata, and its thumbnail. It is shrunk by area, so that a
  * long till receipt keeps its width.
  */
-export default async function normalise({ bytes, type }) {
+async function normalise({ bytes, type }) {
   const source = sharp(await decodable(bytes, type), { autoOrient: true, failOn: 'error' });
   const { width, height } = (await source.metadata()).autoOrient;
   const scale = Math.min(1, Math.sqrt(KEPT_PIXELS / (width * height)));
@@ -33,3 +33,6 @@ export default async function normalise({ bytes, type }) {
     .toBuffer();
   return { image, thumbnail };
 }
+
+/** Null for a file that cannot be decoded, so that a fault of the pool is never blamed on it. */
+export default file => normalise(file).catch(() => null);

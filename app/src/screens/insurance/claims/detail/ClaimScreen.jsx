@@ -1,3 +1,4 @@
+import { describeRate } from '@rafiq/rules/claims/explanation';
 import { leftToRight } from '@rafiq/rules/common/input';
 import { useWrites } from '../../../../api/writes';
 import Button from '../../../../components/common/Button';
@@ -44,7 +45,7 @@ const Explanation = ({ claim }) => {
 
 const Facts = ({ claim }) => {
   const { t, money, local } = useText();
-  const { benefit, currency, rate, preApproval, receipts } = claim;
+  const { benefit, currency, preApproval, receipts } = claim;
   return (
     <Card title={t(`claim.type.${claim.type}`)} icon="receipt-text-outline">
       <Pairs
@@ -54,7 +55,7 @@ const Facts = ({ claim }) => {
           { label: t('claimField.benefit'), value: benefit && local(benefit) },
           {
             label: t('claimField.rate'),
-            value: rate && leftToRight(`1 ${currency} = ${rate} ${claim.payoutCurrency}`),
+            value: describeRate(claim),
           },
         ]}
       />

@@ -24,10 +24,11 @@ import SendBar from '../components/SendBar';
 import { useDraftForm } from '../useDraftForm';
 import Estimate from './Estimate';
 import { formSchema, UNSURE } from './formSchema';
+import PreApprovalField from './PreApprovalField';
 import ProviderField from './ProviderField';
 import { useCover } from './useCover';
 import { usePreview } from './usePreview';
-import { BenefitWarnings, LookAlikeWarning } from './Warnings';
+import { LimitWarning, LookAlikeWarning } from './Warnings';
 
 const NEAR_CURRENCIES = [
   'SAR',
@@ -65,6 +66,7 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
     benefitId: t('claimField.benefit'),
     serviceDate: t('claimField.serviceDate'),
     providerName: t('claimField.provider'),
+    preApprovalId: t('claim.preApproval'),
     amount: t('filing.amount'),
     currency: t('filing.currency'),
     receipts: t('receipts.title'),
@@ -73,7 +75,7 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
 
   function changePatient(memberId) {
     setVisit({ ...visit, memberId });
-    if (memberId !== visit.memberId) form.setValue('preApprovalId', undefined);
+    if (memberId !== visit.memberId) form.setValue('preApprovalId', '');
   }
 
   async function file(_, { receipts, ...claim }) {
@@ -169,10 +171,10 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
             ]}
           />
         )}
-        {benefit && exact && (
-          <BenefitWarnings benefit={benefit} preApproved={Boolean(preApprovalId)} />
+        {benefit && exact && <LimitWarning benefit={benefit} />}
+        {Boolean(benefit?.needsPreApproval || preApprovalId) && (
+          <PreApprovalField {...control('preApprovalId')} needed={benefit?.needsPreApproval} />
         )}
-        {Boolean(preApprovalId) && <Notice tone="success" message={t('filing.preApproved')} />}
         <Stack row align="flex-start">
           <TextField {...control('amount')} grow ltr inputMode="decimal" />
           <ControlField

@@ -1,5 +1,5 @@
+import { describeRate } from '@rafiq/rules/claims/explanation';
 import { payout } from '@rafiq/rules/claims/payout';
-import { leftToRight } from '@rafiq/rules/common/input';
 import { toMajor, toMinor } from '@rafiq/rules/common/money';
 import Card from '../../../../components/common/Card';
 import Text from '../../../../components/common/Text';
@@ -28,7 +28,7 @@ const Estimate = ({ amount, currency, benefit, rate }) => {
   const foreign = currency !== benefit.currency;
   const estimate =
     (!foreign || rate) && estimateOf({ amount, currency, rate: foreign ? rate : '1' }, benefit);
-  const rateText = leftToRight(`1 ${currency} = ${rate} ${benefit.currency}`);
+  const rateText = describeRate({ rate, currency, payoutCurrency: benefit.currency });
   return (
     <Card title={t('filing.estimate')} icon="calculator-variant-outline">
       {estimate ? (

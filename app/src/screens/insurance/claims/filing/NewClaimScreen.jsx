@@ -11,7 +11,7 @@ import { useBankAccount } from '../../bank/useBankAccount';
 import { useOpenedDraft } from '../useDraftForm';
 import ClaimForm from './ClaimForm';
 
-const Filing = ({ params: { draft: key, replaces, preApprovalId, providerName = '' } }) => {
+const Filing = ({ params: { draft: key, replaces, preApprovalId = '', providerName = '' } }) => {
   const { t } = useText();
   const { member, members, insurer } = useFamily();
   const navigation = useNavigation();
@@ -80,7 +80,7 @@ const NewClaimScreen = ({ route: { params = {} } }) => {
     openLink('rafiq://bank', { next, replace: true });
   }, [blocked, params]);
 
-  if (admitted) return <Filing params={params} />;
+  if (admitted) return <Filing key={JSON.stringify(params)} params={params} />;
   return (
     <Screen title={t('filing.title')}>
       <Skeleton />

@@ -4,30 +4,20 @@ import Notice from '../../../../components/common/Notice';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
 
-export const BenefitWarnings = ({ benefit, preApproved }) => {
+export const LimitWarning = ({ benefit }) => {
   const { t, money } = useText();
   const { remaining, pending, currency } = benefit;
-  const low = [
+  if (!isNearlyUsedUp(benefit)) return null;
+  const sentences = [
     t('filing.left', { amount: money(remaining, currency) }),
     pending > 0 && t('filing.pending', { amount: money(pending, currency) }),
   ];
   return (
-    <>
-      {benefit.needsPreApproval && !preApproved && (
-        <Notice
-          tone="warning"
-          title={t('filing.needsApproval')}
-          message={t('filing.needsApprovalHint')}
-        />
-      )}
-      {isNearlyUsedUp(benefit) && (
-        <Notice
-          tone="warning"
-          title={t(remaining ? 'cover.low' : 'cover.usedUp')}
-          message={low.filter(Boolean).join(' ')}
-        />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      title={t(remaining ? 'cover.low' : 'cover.usedUp')}
+      message={sentences.filter(Boolean).join(' ')}
+    />
   );
 };
 

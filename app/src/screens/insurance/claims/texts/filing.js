@@ -21,13 +21,10 @@ export default {
       ar: 'هذه المنفعة تتطلب موافقة مسبقة',
     },
     needsApprovalHint: {
-      en: 'If you have one, start this claim from it under Pre-approvals. Without one, the claim may be refused unless it was an emergency.',
-      ar: 'إن كانت لديك موافقة فابدأ المطالبة منها في «الموافقات المسبقة». ومن دونها قد تُرفض المطالبة ما لم تكن الحالة طارئة.',
+      en: 'Without one that was valid on the service date, the claim may be refused unless it was an emergency.',
+      ar: 'من دون موافقة سارية في تاريخ الخدمة قد تُرفض المطالبة ما لم تكن الحالة طارئة.',
     },
-    preApproved: {
-      en: 'This claim is linked to your pre-approval.',
-      ar: 'هذه المطالبة مرتبطة بموافقتك المسبقة.',
-    },
+    noApproval: { en: 'None', ar: 'لا توجد' },
     left: { en: '{{amount}} is left of this benefit.', ar: 'المتبقي من هذه المنفعة {{amount}}.' },
     pending: {
       en: 'Claims still in review may take {{amount}} of it.',
