@@ -67,6 +67,7 @@ for (const arrived of [true, false]) {
     await form.submit();
     await page.waitForFunction(() => globalThis.uploadBegan);
     await expect.poll(() => receiptCounts(family)).toEqual(arrived ? [2] : []);
+    if (arrived) await app.see('100%');
 
     await app.restart();
     await app.open('claims');

@@ -1,8 +1,9 @@
 import { GRANTED, UNDER_REVIEW } from '@rafiq/rules/claims/moves';
 import { foldSearch } from '@rafiq/rules/common/input';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { get } from '../../../api/client';
 import { useOnline } from '../../../api/connection';
-import { useApi, useApiList } from '../../../api/queries';
+import { queryClient, useApi, useApiList } from '../../../api/queries';
 
 export const STATUS_GROUPS = {
   reviewing: UNDER_REVIEW,
@@ -12,16 +13,36 @@ export const STATUS_GROUPS = {
   rejected: ['rejected'],
 };
 
+const LATER_PAGE = 100;
+
+/**
+ * Every change fetches all of a list's pages again. So pages after the first are long, and are
+ * dropped when the member leaves the list.
+ */
+function useAllClaims(memberId) {
+  useEffect(
+    () => () => {
+      queryClient.setQueriesData({ queryKey: ['/claims', { memberId }, 'pages'] }, data =>
+        data?.pages.length > 1 ? { pages: data.pages.slice(0, 1), pageParams: [null] } : undefined,
+      );
+    },
+    [memberId],
+  );
+  const queryFn = ({ pageParam: cursor }) =>
+    get('/claims', { memberId, ...(cursor && { cursor, limit: LATER_PAGE }) });
+  return useApiList('/claims', { memberId }, { queryFn });
+}
+
 /** A member's claims. Until the server has filtered them, and offline, the phone filters its copy. */
 export function useClaims(memberId, { type, group, search }) {
   const online = useOnline();
   const statuses = STATUS_GROUPS[group];
   const q = foldSearch(search) || undefined;
   const filtering = Boolean(type || statuses || q);
-  const all = useApiList('/claims', { memberId });
+  const all = useAllClaims(memberId);
   const found = useApiList(
     '/claims',
-    { memberId, type, status: statuses?.join(), q, limit: 50 },
+    { memberId, type, status: statuses?.join(), q, limit: LATER_PAGE },
     { keep: false, enabled: filtering && online },
   );
   const near = useMemo(

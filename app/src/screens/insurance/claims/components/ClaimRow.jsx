@@ -1,4 +1,3 @@
-import { leftToRight } from '@rafiq/rules/common/input';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Pill from '../../../../components/common/Pill';
@@ -7,6 +6,7 @@ import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
+import { space } from '../../../../styles/tokens';
 import { LOOKS } from '../look';
 
 const ICONS = { cash: 'receipt-text-outline', provider: 'hospital-building' };
@@ -42,10 +42,13 @@ const ClaimRow = ({ claim }) => {
       icon={ICONS[claim.type]}
       tone={tone}
       title={claim.providerName}
-      subtitle={`${date(claim.serviceDate, 'shortDate')} · ${leftToRight(claim.reference)}`}
       trailing={figures}
       onPress={() => openLink(`rafiq://claims/${id}?memberId=${memberId}`)}
     >
+      <Stack row wrap gap={0} style={styles.facts}>
+        <Text variant="small">{date(claim.serviceDate, 'shortDate')}</Text>
+        <Text variant="small">{claim.reference}</Text>
+      </Stack>
       <Stack row wrap gap="xs" style={styles.pills}>
         <Pill tone={tone} label={t(`claimStatus.${status}`)} />
         {claim.appealStatus === 'open' && <Pill tone="underway" label={t('claims.underAppeal')} />}
@@ -60,6 +63,7 @@ const ClaimRow = ({ claim }) => {
 
 const styles = StyleSheet.create({
   figures: { maxWidth: '42%', alignSelf: 'flex-start' },
+  facts: { columnGap: space.sm },
   pills: { marginTop: 2 },
 });
 

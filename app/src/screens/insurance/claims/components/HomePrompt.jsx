@@ -1,3 +1,4 @@
+import { useUnsent } from '../../../../api/writes';
 import Row from '../../../../components/common/Row';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
@@ -5,6 +6,7 @@ import { openLink } from '../../../../navigation/links';
 /** On Home: a claim that waits for the member, or the invitation to file a first one. */
 const HomePrompt = ({ member, home: { claims } }) => {
   const { t } = useText();
+  const queued = useUnsent('claim').some(({ body }) => body.memberId === member.id);
   if (claims.waitingForMember) {
     return (
       <Row
@@ -16,7 +18,7 @@ const HomePrompt = ({ member, home: { claims } }) => {
       />
     );
   }
-  if (claims.any) return null;
+  if (claims.any || queued) return null;
   return (
     <Row
       icon="receipt-text-plus-outline"

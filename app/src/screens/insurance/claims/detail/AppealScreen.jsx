@@ -6,20 +6,19 @@ import Screen from '../../../../components/common/Screen';
 import TextField from '../../../../components/form/TextField';
 import { useFamily } from '../../../../hooks/useFamily';
 import { useText } from '../../../../hooks/useText';
-import Reason from '../components/Reason';
+import Breakdown from '../components/Breakdown';
 import SendBar from '../components/SendBar';
 import { useDraftForm } from '../useDraftForm';
 import FollowUp from './FollowUp';
 
 const AppealForm = ({ title, claim, draftKey, start, write, children }) => {
-  const { t, money } = useText();
+  const { t } = useText();
   const { insurer } = useFamily();
   const navigation = useNavigation();
   const form = useDraftForm(draftKey, {
     schema: appealSchema,
     defaultValues: { text: '', ...start },
   });
-  const { breakdown, payoutCurrency } = claim;
 
   async function send(_, body) {
     const appeal = { ...write, kind: 'claimAppeal', path: `/claims/${claim.id}/appeal`, body };
@@ -32,16 +31,6 @@ const AppealForm = ({ title, claim, draftKey, start, write, children }) => {
       footer={<SendBar form={form} title={t('appeal.submit')} onSubmit={send} />}
     >
       {children}
-      {breakdown && (
-        <Card
-          strip="refused"
-          title={t('appeal.unpaid', {
-            amount: money(breakdown.ineligible + breakdown.overLimit, payoutCurrency),
-          })}
-        >
-          <Reason reason={claim.reason} />
-        </Card>
-      )}
       <Card>
         <TextField
           form={form}
@@ -54,6 +43,11 @@ const AppealForm = ({ title, claim, draftKey, start, write, children }) => {
       <Notice
         message={`${t('appeal.once')} ${t('filing.promise', { count: insurer.claimDecisionDays })}`}
       />
+      {claim.breakdown && (
+        <Card title={t('payout.title')} icon="calculator-variant-outline">
+          <Breakdown brief claim={claim} />
+        </Card>
+      )}
     </Screen>
   );
 };

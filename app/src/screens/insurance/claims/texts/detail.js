@@ -108,7 +108,6 @@ export default {
       upheld: { en: 'Upheld', ar: 'مقبول' },
       declined: { en: 'Declined', ar: 'مرفوض' },
     },
-    unpaid: { en: '{{amount}} was not approved', ar: 'لم يُعتمد مبلغ {{amount}}' },
     why: { en: 'Why should the decision change?', ar: 'لماذا ترى تغيير القرار؟' },
     whyHint: { en: 'Say what we missed, in your own words.', ar: 'اذكر بأسلوبك ما فاتنا.' },
     once: {
