@@ -12,7 +12,7 @@ import UrgentActions from './UrgentActions';
 import { useAlertWords } from './useAlertWords';
 
 const AlertCard = ({ alert }) => {
-  const { ago, local } = useText();
+  const { t, ago, local } = useText();
   const { member, memberOf } = useFamily();
   const { title, seen, action } = useAlertWords(alert);
   const tone = alert.acknowledged ? 'neutral' : SEVERITY_TONES[alert.severity];
@@ -36,6 +36,9 @@ const AlertCard = ({ alert }) => {
       </Row>
       {isPressing(alert) && (
         <>
+          {alert.endedAt && (
+            <Text variant="strong">{t('alerts.backInRange', { when: ago(alert.endedAt) })}</Text>
+          )}
           <Text>{action}</Text>
           <UrgentActions alert={alert} />
         </>

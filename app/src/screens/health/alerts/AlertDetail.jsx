@@ -22,7 +22,7 @@ import UrgentActions from './UrgentActions';
 import { useAlertWords } from './useAlertWords';
 
 const UrgentHero = ({ alert, words }) => {
-  const { t } = useText();
+  const { t, ago } = useText();
   return (
     <HeroCard gradient="urgent">
       <Stack gap="xs" role="alert">
@@ -35,6 +35,9 @@ const UrgentHero = ({ alert, words }) => {
         <Text variant="title" color="white" heading>
           {words.title}
         </Text>
+        {alert.endedAt && (
+          <Text color="white">{t('alerts.backInRange', { when: ago(alert.endedAt) })}</Text>
+        )}
         <Text variant="strong" color="white">
           {words.action}
         </Text>

@@ -17,6 +17,10 @@ export default {
     whatToDo: text('What to do', 'ما عليك فعله'),
     whatWasSeen: text('What was seen', 'ما لاحظناه'),
     ended: text('Ended {{when}}', 'انتهى في {{when}}'),
+    backInRange: text(
+      'A reading was back in range {{when}}. If it happens again:',
+      'عادت القراءة إلى النطاق {{when}}. إن تكرر ذلك:',
+    ),
     onlyHere: text(
       'The care team cannot see this alert until it has been sent. If you need help, call emergency services.',
       'لن يرى فريق الرعاية هذا التنبيه حتى يُرسل. إن احتجت إلى مساعدة فاتصل بالطوارئ.',

@@ -6,7 +6,7 @@ export default {
     title: text('Connected devices', 'الأجهزة المتصلة'),
     stores: {
       health_connect: text('Health Connect', 'Health Connect'),
-      healthkit: text('Apple Health', 'تطبيق «صحتي»'),
+      healthkit: text('Apple Health', 'Apple Health'),
     },
     none: text('No devices connected', 'لا أجهزة متصلة'),
     noneHint: text(
