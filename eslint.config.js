@@ -8,6 +8,7 @@ const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns
 const SERVER = { group: ['**/server/**'], message: 'Only the server imports the server.' };
 const APP = { group: ['**/app/src/**', '@rafiq/app'], message: 'Only the app imports the app.' };
 const IO = { group: ['node:*', 'react', 'react-native*'], message: 'Rules do no I/O.' };
+const ZONES = { group: ['@date-fns/tz'], message: 'Hermes cannot run it. Use common/calendar.' };
 const TESTS = ['**/*.test.{js,jsx}', '**/__tests__/**', '**/testing/**'];
 
 export default [
@@ -37,7 +38,7 @@ export default [
     files: ['rules/**'],
     ignores: TESTS,
     rules: {
-      ...forbid(SERVER, APP, IO),
+      ...forbid(SERVER, APP, IO, ZONES),
       'no-restricted-syntax': [
         'error',
         {
@@ -71,7 +72,7 @@ export default [
   {
     files: ['app/src/**', 'app/App.jsx'],
     ignores: TESTS,
-    rules: { ...forbid(SERVER), 'no-console': 'error' },
+    rules: { ...forbid(SERVER, ZONES), 'no-console': 'error' },
   },
   { files: TESTS.map(pattern => `app/${pattern}`), languageOptions: { globals: globals.jest } },
 ];

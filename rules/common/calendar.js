@@ -1,5 +1,3 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-
 // A calendar date is the text `YYYY-MM-DD`, never an instant. A `calendar` is the insurer's
 // `{ timeZone, weekend, holidays }`, with weekdays counted from Sunday as 0.
 
@@ -14,17 +12,34 @@ export const isCalendarDate = text =>
   !Number.isNaN(Date.parse(text)) &&
   dateOfUtc(Date.parse(text)) === text;
 
-/** The calendar date that an instant falls on in a zone. */
-export function dateIn(instant, timeZone) {
-  const at = new Date(instant);
-  return dateOfUtc(at.getTime() + tzOffset(timeZone, at) * MINUTE);
+const clocks = new Map();
+
+/**
+ * How far a zone's clocks are ahead of UTC at an instant, in milliseconds. Zone libraries ask Intl
+ * for the offset by name, which Hermes cannot give, so this reads the zone's clock instead.
+ */
+export function zoneOffset(timeZone, instant) {
+  if (!clocks.has(timeZone)) {
+    const [year, month, day, hour, minute] = Array(5).fill('numeric');
+    const shown = { timeZone, hour12: false, year, month, day, hour, minute };
+    clocks.set(timeZone, new Intl.DateTimeFormat('en-US', shown));
+  }
+  const at = Math.floor(new Date(instant) / MINUTE) * MINUTE;
+  const [month, day, year, hour, minute] = clocks.get(timeZone).format(at).match(/\d+/g);
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - at;
 }
+
+/** The calendar date that an instant falls on in a zone. */
+export const dateIn = (instant, timeZone) =>
+  dateOfUtc(new Date(instant).getTime() + zoneOffset(timeZone, instant));
 
 /** The instant at which a zone's clocks show `time` (`HH:mm`) on `date`. */
 export function instantAt(date, time, timeZone) {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime());
+  const [hours, minutes] = time.split(':');
+  const shown = Date.parse(date) + hours * HOUR + minutes * MINUTE;
+  const [before, after] = [-DAY, DAY].map(side => shown - zoneOffset(timeZone, shown + side));
+  // Around a clock change, a repeated time is its first occurrence and a skipped one moves on.
+  return new Date([before, after].find(at => at + zoneOffset(timeZone, at) === shown) ?? before);
 }
 
 export const addDays = (date, days) => dateOfUtc(Date.parse(date) + days * DAY);

@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { DAY, MINUTE } from '../common/calendar.js';
+import { DAY, zoneOffset } from '../common/calendar.js';
 import { LIMITS } from '../vitals/thresholds.js';
 
 /**
@@ -27,10 +26,10 @@ function offsetAt(at, timeZone) {
   const byDay = offsets.get(timeZone);
   const day = Math.floor(at / DAY);
   if (!byDay.has(day)) {
-    const [first, last] = [day, day + 1].map(each => tzOffset(timeZone, new Date(each * DAY)));
+    const [first, last] = [day, day + 1].map(each => zoneOffset(timeZone, each * DAY));
     byDay.set(day, first === last ? first : null);
   }
-  return (byDay.get(day) ?? tzOffset(timeZone, new Date(at))) * MINUTE;
+  return byDay.get(day) ?? zoneOffset(timeZone, at);
 }
 
 /** An instant as milliseconds on the zone's wall clock. */

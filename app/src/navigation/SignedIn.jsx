@@ -7,6 +7,7 @@ import Slot from '../components/common/Slot';
 import { useText } from '../hooks/useText';
 import BootScreen from '../screens/auth/BootScreen';
 import { colors } from '../styles/tokens';
+import { leavingInPlace } from './leavingInPlace';
 import { allScreens, navigationRef, openWaitingLink } from './links';
 import { routeScreen } from './routeScreen';
 import Tabs from './Tabs';
@@ -40,7 +41,7 @@ const SignedIn = () => {
         documentTitle={NO_TITLE}
         onReady={openWaitingLink}
       >
-        <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Navigator screenOptions={OPTIONS} UNSTABLE_router={leavingInPlace}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {screens}
         </Stack.Navigator>

@@ -48,6 +48,17 @@ export function openLink(link, { replace, ...extra } = {}) {
   }
 }
 
+/** Whether a link's screen is the one in view. */
+export function isInView(link) {
+  const [route, shown] = [
+    routeOf(link),
+    navigationRef.isReady() && navigationRef.getCurrentRoute(),
+  ];
+  return (
+    Boolean(route && shown) && route.name === shown.name && route.params?.id === shown.params?.id
+  );
+}
+
 export function openWaitingLink() {
   const open = waiting;
   waiting = undefined;

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { isInView } from '../navigation/links';
 import { onNotificationPress, showNotification } from './localNotifications';
 import { askPermission } from './permissions';
 import { toast } from './toast';
@@ -27,6 +28,7 @@ export function presentPushMessages() {
   onNotificationPress(link => fire('open', { link }));
   PushGateway.onMessage(({ id, title, body, link, topic }) => {
     if (AppState.currentState === 'active') {
+      if (topic === 'alerts' && link && isInView(link)) return;
       toast.info(title, body, { onPress: link && (() => fire('open', { link })) });
     } else {
       showNotification({ id, title, body, link, channel: topic === 'alerts' ? topic : 'updates' });

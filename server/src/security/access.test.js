@@ -151,8 +151,8 @@ test('an adult dependent without consent can be read but not changed', async () 
   // Everyone in the family becomes one, so that each sample record is theirs.
   const adult = { relation: 'spouse', dateOfBirth: '1980-01-01', consentAt: null };
   await server.db.updateTable('members').set(adult).where('userId', '=', victim.userId).execute();
-  await server.db.updateTable('callbacks').set({ memberId: victim.members[0].id }).execute();
-  const personal = ofKind('member', 'record');
+  // A callback belongs to the user who asked for it, whoever it is about.
+  const personal = ofKind('member', 'record').filter(({ access }) => access.table !== 'callbacks');
   const reads = personal.filter(({ method, readOnly }) => method === 'GET' || readOnly);
   const writes = personal.filter(operation => !reads.includes(operation));
   const guarded = writes.filter(({ access }) => !access.consentFree);

@@ -8,7 +8,7 @@ const UrgentWatch = () => {
   const alerts = useFamilyAlerts();
   useEffect(() => {
     const unseen = alerts.filter(alert => isPressing(alert) && !wasPresented(alert));
-    unseen.reverse().forEach(alert => presentAlert(alert));
+    unseen.reverse().forEach(alert => presentAlert(alert, { interrupts: true }));
   }, [alerts]);
   return null;
 };

@@ -8,9 +8,9 @@ export const markPresented = alert => presented.add(alert.id);
 export const forgetPresented = () => presented.clear();
 
 /** Puts an alert in front of the member, once `after` has stored the reading that raises it. */
-export async function presentAlert(alert, { after, replace } = {}) {
+export async function presentAlert(alert, { after, ...how } = {}) {
   markPresented(alert);
   await after?.();
   if (alert.severity === 'urgent') vibrate('urgent');
-  openLink(`rafiq://alerts/${alert.id}`, { replace });
+  openLink(`rafiq://alerts/${alert.id}`, how);
 }
