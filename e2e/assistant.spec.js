@@ -1,3 +1,5 @@
+import { describeTemplates } from '@rafiq/rules/journey/templates';
+import screenAnswers from '../server/src/assistant/screens.js';
 import { ACCOUNTS, demoTest, expect, test } from './support/fixtures.js';
 
 async function ask(app, question) {
@@ -35,4 +37,27 @@ test('offline, an emergency gets the number at once and the question waits', asy
   await app.online();
   await app.see('Do not wait for the app or for an approval');
   await expect(app.texts('my father collapsed')).toHaveCount(1);
+});
+
+test('each screen that the companion or a program points to opens', async ({ app, server }) => {
+  const talk = {
+    say: String,
+    link: (key, path) => ({ path }),
+    people: [],
+    config: {},
+    question: { concepts: new Set() },
+  };
+  const paths = new Set([
+    ...Object.values(screenAnswers).flatMap(answer => answer(talk).links.map(({ path }) => path)),
+    ...describeTemplates().flatMap(({ steps }) => steps.map(({ screen }) => screen)),
+  ]);
+  paths.delete(undefined);
+  const home = app.page.getByRole('heading', { name: 'Hello, Khalid' });
+  await app.signIn(await server.family());
+  for (const path of paths) {
+    await app.open(path);
+    await expect(home, path).toBeHidden();
+    await app.open('home');
+    await expect(home).toBeVisible();
+  }
 });

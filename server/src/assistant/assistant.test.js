@@ -159,6 +159,24 @@ test('an FAQ is quoted with its links', async () => {
   assert.match((await ask('يشتغل التطبيق بدون نت؟')).body, /دون اتصال/);
 });
 
+test('a member who joins another family takes none of its answers along', async () => {
+  const [family, other] = [await server.family(), await server.family()];
+  await (
+    await asker(family, family.child)
+  )('my wife’s dental limit');
+  await server.db
+    .updateTable('members')
+    .set({ userId: other.userId })
+    .where('id', '=', family.child.id)
+    .execute();
+  const { id } = await threadOf(other, family.child);
+  assert.deepEqual((await other.get(`/threads/${id}/messages`)).items, []);
+  assert.doesNotMatch(
+    (await (await asker(other, family.child))('and how much of it is left')).body,
+    /SAR/,
+  );
+});
+
 test('the database refuses a write made while it answers', async () => {
   const family = await server.family();
   await decidedClaim(family, family.principal, 'Dental treatment', 100, { status: 'approved' });

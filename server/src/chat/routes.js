@@ -44,7 +44,7 @@ export const routes = [
     summary: 'A conversation’s messages, newest first',
     access: ofThread,
     query: listQuery(),
-    handler: ({ db, record, query }) => messagesOf(db, record, query),
+    handler: ctx => messagesOf(ctx, ctx.record),
   },
   {
     ...sending,
@@ -90,7 +90,7 @@ export const routes = [
     query: listQuery({ memberId }),
     async handler(ctx) {
       ctx.member = await memberNamed(ctx.db, ctx.query.memberId);
-      return messagesOf(ctx.db, await careThreadOf(ctx.db, ctx.member.id), ctx.query);
+      return messagesOf(ctx, await careThreadOf(ctx.db, ctx.member.id));
     },
   },
   {

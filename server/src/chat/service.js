@@ -31,10 +31,17 @@ export async function threadsOf(db, memberId) {
 export const careThreadOf = async (db, memberId) =>
   (await threadsOf(db, memberId)).find(({ kind }) => kind === 'care');
 
-export const messagesOf = (db, thread, query) =>
-  page(db.selectFrom('chatMessages').selectAll().where('threadId', '=', thread.id), query, {
-    by: ['seq'],
-  });
+/** The companion speaks of the whole family, so its talk stays behind when a member joins another. */
+export const messagesOf = ({ db, actor, query }, thread) =>
+  page(
+    db
+      .selectFrom('chatMessages')
+      .selectAll()
+      .where('threadId', '=', thread.id)
+      .$if(thread.kind === 'ai', select => select.where('userId', '=', actor.id)),
+    query,
+    { by: ['seq'] },
+  );
 
 export const updateThread = (db, thread, values) =>
   db
@@ -50,6 +57,7 @@ async function post(ctx, userId, thread, { id = randomUUID(), links = [], ...con
     .values({
       ...content,
       id,
+      userId,
       links: json(links),
       threadId: thread.id,
       memberId: thread.memberId,

@@ -17,6 +17,7 @@ export const up = script(`
     seq bigint generated always as identity,
     thread_id uuid not null references threads,
     member_id uuid not null,
+    user_id uuid not null,
     sender_role text not null,
     sender_name text,
     body text not null,
