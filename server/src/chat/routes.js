@@ -15,8 +15,7 @@ import {
   updateThread,
 } from './service.js';
 
-const creates = { table: 'chatMessages', answer: (ctx, message) => message };
-const sending = { creates, prepare: prepareReply, handler: sendAsMember };
+const sending = { prepare: prepareReply, handler: sendAsMember };
 const memberId = field.text(64).required().description('A member’s id or membership number');
 
 export const events = [
@@ -100,7 +99,7 @@ export const routes = [
     office: 'chat send',
     access: staff(['care']),
     status: 201,
-    creates,
+    creates: { table: 'chatMessages', answer: (ctx, message) => message },
     body: messageSchema.keys({
       memberId,
       senderName: field

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { replyTo } from '../assistant/reply.js';
 import { authorize, ofRecord } from '../core/access.js';
 import { json } from '../core/db/sql.js';
+import { conflict } from '../core/errors.js';
 import { page } from '../core/page.js';
 
 /** The companion only reads, so asking it about an adult dependent needs no consent. */
@@ -85,7 +86,17 @@ export async function sendAsMember(ctx) {
   const { thread, reply } = ctx.prepared;
   const toCareTeam = thread.kind === 'care';
   await threadNamed(ctx, toCareTeam ? ofRecord('threads') : ofThread, true);
-  const { id, actor, body, db } = ctx;
+  const { actor, body, db } = ctx;
+  const { id = randomUUID() } = body;
+  // Checked under the thread's lock, which the socket and HTTP must both take first or deadlock.
+  const earlier = await db
+    .selectFrom('chatMessages')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (earlier && earlier.threadId !== thread.id) throw conflict('idTaken');
+  if (earlier) return earlier;
+
   const message = await post(ctx, actor.id, thread, { id, senderRole: 'member', body: body.body });
   const { subject, ...content } = reply ?? {};
   if (reply) await post(ctx, actor.id, thread, { ...content, senderRole: 'ai' });
