@@ -35,7 +35,15 @@ test('acceptance 5: 185/95 raises an urgent alert with the urgent-doctor button'
   await app.see('this alert goes to the care team in 15 minutes');
   expect(await alertsOf(family, family.principal)).toMatchObject([{ severity: 'urgent' }]);
 
+  await app.tap('Add a new reading');
+  await app.fill('Systolic (top)', '182');
+  await app.fill('Diastolic (bottom)', '92');
+  await app.tap('Save reading');
+  await seeUrgentAlert(app);
   await app.tap('See the readings');
+  await app.tap('Delete 182/92 mmHg');
+  await app.tap('Delete');
+  await app.notSee('182/92');
   await app.tap('Delete 185/95 mmHg');
   await app.tap('Delete');
   await app.see('No readings yet');
@@ -69,7 +77,9 @@ test('acceptance 5: offline the alert shows at once, outlives a restart and is o
   await app.see('Cause: Exercise');
   await app.open(`health?memberId=${family.child.id}`);
   await app.tap('90 days');
-  await expect(app.page.getByRole('img', { name: /Weight, .* highest 24.5 kg/ })).toBeVisible();
+  const chart = app.page.getByRole('img', { name: /Weight, .* highest 24.5 kg/ });
+  await chart.click();
+  await expect(chart.getByText('24.5 kg')).toBeVisible();
   expect(await alertsOf(family, family.principal)).toEqual([]);
 
   await app.online();
@@ -114,6 +124,8 @@ test('a glucose in the wrong unit is asked about, and a condition moves the risk
 }) => {
   const family = await server.family();
   await app.signIn(family);
+  await app.tap('Health risk');
+  await app.see('From age alone, until there are readings');
   await app.open('readings/new?kind=glucose');
   await app.tap('mmol/L');
   await app.fill('Glucose', '110');

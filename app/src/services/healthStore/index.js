@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { isLinked } from './isLinked';
 
 /**
  * @typedef {object} Page What a feed gained and lost since a cursor.
@@ -28,12 +29,9 @@ import { Platform } from 'react-native';
  * @returns {Promise<{ status: string, store?: HealthStore }>}
  */
 export async function openHealthStore() {
-  try {
-    const adapter = Platform.OS === 'ios' ? import('./healthKit') : import('./healthConnect');
-    const store = (await adapter).default;
-    const status = await store.status();
-    return status === 'available' ? { status, store } : { status };
-  } catch {
-    return { status: 'missing' };
-  }
+  if (!(await isLinked())) return { status: 'missing' };
+  const adapter = Platform.OS === 'ios' ? import('./healthKit') : import('./healthConnect');
+  const store = (await adapter).default;
+  const status = await store.status();
+  return status === 'available' ? { status, store } : { status };
 }

@@ -16,7 +16,7 @@ const stroke = (x, from, to) => `M${x.toFixed(1)},${from.toFixed(1)}V${(to - 0.0
 /** One quantity: each bucket's reach from lowest to highest, and a line through the means. */
 const Track = ({ layout: { points, runs, y, slot }, suffix, ink }) => {
   const at = (point, name) => y(point[name + suffix]);
-  const dotted = slot >= 9 ? points : runs.filter(run => run.length === 1).flat();
+  const dotted = slot >= 9 ? points : runs.filter(run => run.length <= 3).flat();
   const round = { fill: 'none', stroke: ink, strokeLinecap: 'round', strokeLinejoin: 'round' };
   const line = run => run.map(point => `${point.x.toFixed(1)},${at(point, 'mean').toFixed(1)}`);
   return (

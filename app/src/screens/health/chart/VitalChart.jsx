@@ -1,7 +1,7 @@
 import { DAY } from '@rafiq/rules/common/calendar';
 import { describeRange, describeValue } from '@rafiq/rules/vitals/describe';
 import { formatValue } from '@rafiq/rules/vitals/kinds';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import Stack from '../../../components/common/Stack';
@@ -16,6 +16,7 @@ import { summaryOf } from './series';
 
 const AXIS = 46;
 const TIP = 190;
+const TIP_LINGERS = 3000;
 const yes = () => true;
 
 /** The middle of a daily bucket, which is on the same date in nearly every zone. */
@@ -66,7 +67,7 @@ function describeChart({ kind, series, usual, unit }, { from, to }, { t, date })
 const VitalChart = ({ kind, series, usual, unit, age, height = 130 }) => {
   const text = useText();
   const [fullWidth, setFullWidth] = useState(300);
-  const [touchedAt, setTouchedAt] = useState(null);
+  const [{ at: touchedAt, lifted }, setTouch] = useState({});
   const width = fullWidth - AXIS;
   const layout = useMemo(
     () => layoutOf({ kind, series, usual, unit, width, height }),
@@ -74,8 +75,11 @@ const VitalChart = ({ kind, series, usual, unit, age, height = 130 }) => {
   );
   const { y, from, to, points, ticks } = layout;
   const touched = points.find(({ at }) => at === touchedAt);
-  const touch = ({ nativeEvent }) => setTouchedAt(nearestTo(points, nativeEvent.locationX).at);
-  const release = () => setTouchedAt(null);
+  const touch = ({ nativeEvent }) => setTouch({ at: nearestTo(points, nativeEvent.locationX).at });
+  useEffect(() => {
+    const timer = lifted && setTimeout(() => setTouch({}), TIP_LINGERS);
+    return () => clearTimeout(timer);
+  }, [lifted]);
   const short = to - from <= DAY;
   const times = short
     ? [from, (from + to) / 2, to]
@@ -131,8 +135,8 @@ const VitalChart = ({ kind, series, usual, unit, age, height = 130 }) => {
           onStartShouldSetResponder={yes}
           onResponderGrant={touch}
           onResponderMove={touch}
-          onResponderRelease={release}
-          onResponderTerminate={release}
+          onResponderRelease={() => setTouch(held => ({ ...held, lifted: true }))}
+          onResponderTerminate={() => setTouch({})}
         />
         {touched && (
           <Tip

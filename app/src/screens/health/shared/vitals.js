@@ -21,6 +21,15 @@ export function severityOf(reading, age) {
   return SEVERITIES[Math.max(-1, ...ranks)];
 }
 
+/** The risk band, or `unknown` while only age speaks for it: no data must not read as low risk. */
+export const bandOf = ({ risk, vitals }) =>
+  vitals.some(({ latest }) => latest) || risk.breakdown.some(({ type }) => type !== 'age')
+    ? risk.band
+    : 'unknown';
+
+export const bandName = (band, t) =>
+  t(band === 'unknown' ? 'risk.unknown' : `twin.risk.bands.${band}`);
+
 export const vitalOptions = t =>
   Object.entries(VITAL_ICONS).map(([value, icon]) => ({
     value,

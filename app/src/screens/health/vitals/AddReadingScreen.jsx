@@ -148,7 +148,15 @@ const AddReadingScreen = ({ navigation, route: { params } }) => {
         label={t('health.add.what')}
         options={vitalOptions(t)}
         value={kind}
-        onChange={chosen => form.reset({ ...defaultValues, kind: chosen, unit: unitOf(chosen) })}
+        onChange={chosen =>
+          form.reset({
+            ...form.getValues(),
+            kind: chosen,
+            unit: unitOf(chosen),
+            value: '',
+            value2: '',
+          })
+        }
       />
       <Card>
         <ValueFields form={form} kind={kind} unit={unit} />

@@ -28,13 +28,13 @@ import VitalCard from './VitalCard';
 const SHOWN_ALERTS = 2;
 const opening = path => () => openLink(`rafiq://${path}`);
 
-const Hero = ({ member, risk }) => {
+const Hero = ({ member, twin }) => {
   const { t } = useText();
   return (
     <HeroCard>
-      {risk && (
+      {twin && (
         <Press onPress={opening('risk')}>
-          <RiskRing risk={risk} trailing={<Icon name="chevron-right" color="onPrimary" />} />
+          <RiskRing twin={twin} trailing={<Icon name="chevron-right" color="onPrimary" />} />
         </Press>
       )}
       <Stack row wrap gap="sm">
@@ -119,7 +119,7 @@ const HealthScreen = () => {
           onPress={opening('alerts')}
         />
       )}
-      <Hero member={member} risk={record.twin?.risk} />
+      <Hero member={member} twin={record.twin} />
       <Shortcuts />
       <ReadOnlyNotice member={member} />
       <Loaded query={query}>

@@ -4,13 +4,16 @@ import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useText } from '../../../hooks/useText';
 import { colors } from '../../../styles/tokens';
+import { bandName, bandOf } from '../shared/vitals';
 
 const SIZE = 88;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 39, strokeWidth: 8, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
 
 /** The risk score in a ring, beside its band and trend. It is drawn on a HeroCard. */
-const RiskRing = ({ risk: { score, band, trend, compared }, trailing }) => {
+const RiskRing = ({ twin, trailing }) => {
+  const { score, trend, compared } = twin.risk;
+  const band = bandOf(twin);
   const { t, date } = useText();
   return (
     <Stack row gap="lg">
@@ -35,12 +38,14 @@ const RiskRing = ({ risk: { score, band, trend, compared }, trailing }) => {
           {t('risk.title')}
         </Text>
         <Text variant="title" color="white">
-          {t(`twin.risk.bands.${band}`)}
+          {bandName(band, t)}
         </Text>
         <Text variant="small" color="onPrimary">
-          {trend
-            ? t(`risk.trend.${trend}`, { ...compared, date: date(compared.date, 'dayMonth') })
-            : t('risk.outOf', { score })}
+          {band === 'unknown'
+            ? t('risk.ageOnly')
+            : trend
+              ? t(`risk.trend.${trend}`, { ...compared, date: date(compared.date, 'dayMonth') })
+              : t('risk.outOf', { score })}
         </Text>
       </Stack>
       {trailing}

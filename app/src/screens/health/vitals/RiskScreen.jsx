@@ -63,7 +63,7 @@ const RiskScreen = () => {
       {({ risk }) => (
         <>
           <HeroCard>
-            <RiskRing risk={risk} />
+            <RiskRing twin={query.data} />
           </HeroCard>
           <Card title={t('risk.factors')} icon="sigma">
             {!risk.breakdown.length && <Text>{t('risk.noFactors')}</Text>}

@@ -52,7 +52,7 @@ const TwinCard = ({ twin, age }) => {
   const watch = watchState(twin, now);
   const rows = [
     [
-      'hr',
+      watch === 'none' ? 'devices' : 'vitals/hr',
       age >= ADULT_AGE && {
         icon: 'radar',
         tone: illness ? 'waiting' : watch === 'quiet' ? 'primary' : 'neutral',
@@ -60,9 +60,9 @@ const TwinCard = ({ twin, age }) => {
         subtitle: illness ? describeAlert(illness, t).title : t(`insight.watch.${watch}`),
       },
     ],
-    ['glucose', useForecastRow(twin)],
+    ['vitals/glucose', useForecastRow(twin)],
     [
-      'glucose',
+      'vitals/glucose',
       twin.glucose && {
         icon: VITAL_ICONS.glucose,
         title: t('insight.inRange', { percent: Math.round(twin.glucose.inRange) }),
@@ -72,15 +72,15 @@ const TwinCard = ({ twin, age }) => {
         }),
       },
     ],
-    ['bp', pressureRow(twin, t)],
+    ['vitals/bp', pressureRow(twin, t)],
   ].filter(([, row]) => row);
   const heard = twin.lastDeviceAt
     ? t('insight.heard', { when: ago(twin.lastDeviceAt) })
     : t('insight.neverHeard');
   return (
     <Card title={t('insight.title')} icon="account-heart-outline">
-      {rows.map(([kind, row]) => (
-        <Row key={row.icon} bare {...row} onPress={() => openLink(`rafiq://vitals/${kind}`)} />
+      {rows.map(([path, row]) => (
+        <Row key={row.icon} bare {...row} onPress={() => openLink(`rafiq://${path}`)} />
       ))}
       <Text variant="small">{`${heard} ${t('insight.notLive')}`}</Text>
     </Card>

@@ -28,11 +28,11 @@ export default {
     usual: text('Usual range: {{range}}', 'النطاق المعتاد: {{range}}'),
     usualAtRest: text('Usual at rest: {{range}}', 'المعتاد أثناء الراحة: {{range}}'),
     learning: text(
-      'Still learning the usual range. It needs readings on {{days}} more.',
+      'Still learning the usual range: {{days}} of readings to go.',
       'ما زلنا نتعرّف على النطاق المعتاد. المتبقي من أيام القياس: {{days}}.',
     ),
     learningAtRest: text(
-      'Still learning the usual range. It needs resting readings on {{days}} more.',
+      'Still learning the usual range: {{days}} of resting readings to go.',
       'ما زلنا نتعرّف على النطاق المعتاد. المتبقي من أيام القياس أثناء الراحة: {{days}}.',
     ),
     source: { manual: text('Typed in', 'إدخال يدوي'), device: text('Device', 'جهاز') },

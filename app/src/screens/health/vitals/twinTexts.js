@@ -59,6 +59,8 @@ export default {
   risk: {
     title: text('Risk score', 'مؤشر الخطورة'),
     tile: text('Health risk', 'الخطورة الصحية'),
+    unknown: text('No data', 'لا بيانات'),
+    ageOnly: text('From age alone, until there are readings', 'من العمر فقط، إلى أن تتوفر قراءات'),
     outOf: text('{{score}} out of 100', '{{score}} من 100'),
     trend: {
       up: text('Up from {{score}} on {{date}}', 'ارتفع من {{score}} في {{date}}'),

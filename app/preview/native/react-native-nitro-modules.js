@@ -1,0 +1,1 @@
+export const NitroModules = { hasHybridObject: name => name === 'CoreModule' };
