@@ -27,7 +27,8 @@ export async function tourLinks(server) {
   const linkTo = async path => {
     if (!path.includes(':id')) return path.replace(':kind', 'bp');
     const [list] = path.split('/');
-    const { items } = await family.get(`/${LISTS[list] ?? list}?limit=100`);
+    const whose = list === 'policies' ? `&memberId=${family.members[0].id}` : '';
+    const { items } = await family.get(`/${LISTS[list] ?? list}?limit=100${whose}`);
     return path.replace(':id', items.find(FITTING[path] ?? Boolean).id);
   };
   return Promise.all(PATHS.map(linkTo));

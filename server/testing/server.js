@@ -37,12 +37,13 @@ export async function createDatabase() {
 
 /** Monday, 10:00 in Riyadh. */
 const START = '2026-03-02T07:00:00Z';
+const WHOLE_ERRORS = { onError: (error, what) => console.error(what, error) };
 
 /**
  * The real server with its clock started at `now`, on an empty database or, if `seeded`, the demo's.
  * Close it in `after`.
  */
-export async function startTestServer({ now = START, env, seeded } = {}) {
+export async function startTestServer({ now = START, env, seeded, overrides = WHOLE_ERRORS } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'rafiq-'));
   const server = await createServer({
     mode: 'demo',
@@ -55,7 +56,7 @@ export async function startTestServer({ now = START, env, seeded } = {}) {
       DATABASE_URL: await createDatabase(),
       ...env,
     },
-    overrides: { onError: (error, what) => console.error(what, error) },
+    overrides,
   });
   const { app, services } = server;
   const resetClock = () => (services.clock.offset = Date.parse(now) - Date.now());

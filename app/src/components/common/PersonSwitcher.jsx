@@ -23,8 +23,10 @@ const PersonSwitcher = () => {
   };
   return (
     <>
-      <Press label={t('family.switchFrom', { name })} onPress={() => setOpen(true)}>
-        <Avatar name={name} />
+      <Press onPress={() => setOpen(true)}>
+        <View role="img" aria-label={t('family.switchFrom', { name })}>
+          <Avatar name={name} />
+        </View>
         <View style={styles.badge}>
           <Icon name="chevron-down" size={16} color="primary" />
         </View>

@@ -7,7 +7,8 @@ const Stack = ({ row, gap = 'md', align, justify, wrap, grow, style, ...rest }) 
     style={[
       {
         flexDirection: row ? 'row' : 'column',
-        gap: space[gap] ?? gap,
+        rowGap: space[gap] ?? gap,
+        columnGap: space[gap] ?? gap,
         alignItems: align ?? (row ? 'center' : 'stretch'),
         justifyContent: justify,
         flexWrap: wrap ? 'wrap' : 'nowrap',
