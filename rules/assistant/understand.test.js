@@ -25,6 +25,7 @@ const MEANINGS = {
   preApprovals: 'is my mri approved; وافقتوا على العمليه؟',
   needsApproval: 'what needs a pre-approval?; ما الذي يحتاج موافقة مسبقة؟',
   callbacks: 'nobody called me; ليش ما اتصلتوا',
+  support: 'how do i contact my insurance; حولني لموظف',
   cards: 'proof of coverage please; ضاع الكرت',
   providers: 'which clinics accept my insurance; ابي دكتور اسنان قريب',
   medications: 'remind me to take my pills; ابي توصيل الدواء',
