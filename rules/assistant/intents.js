@@ -101,7 +101,7 @@ export const INTENTS = [
   ['change', 'plan add !cover|service'],
   ['change', 'network change'],
   ['change', 'plan change|rework|cancel !cover|terms'],
-  ['support', 'human plan !cover|terms|service'],
+  ['support', 'human plan how !cover|terms'],
   ['benefit', 'listed plan'],
   ['notListed', 'service plan !place'],
   ['notListed', `cover|terms|coverage unknown for !vital|planDetail|elsewhere`],
