@@ -15,13 +15,17 @@ const readDrafts = async () => (await readKept(...PLACE)) ?? {};
 const queuedKeys = writes => writes.map(({ draft }) => draft);
 
 /** Stores a draft, or removes it if `values` is null. Changes apply in the order they were made. */
-export function saveDraft(key, values) {
-  const saving = last.then(async () => {
+export async function saveDraft(key, values) {
+  // The next change waits for this one to be made, but not for it to reach storage.
+  const changing = last.then(async () => {
     const { [key]: _, ...others } = await readDrafts();
-    await writeKept(...PLACE, values ? { ...others, [key]: { values, savedAt: +now() } } : others);
+    const drafts = values ? { ...others, [key]: { values, savedAt: +now() } } : others;
+    return { stored: writeKept(...PLACE, drafts) };
   });
-  last = saving.catch(reportCrash);
-  return saving;
+  last = changing.catch(reportCrash);
+  await (
+    await changing
+  ).stored;
 }
 
 export async function discardDraft(key, { receipts = [] }) {

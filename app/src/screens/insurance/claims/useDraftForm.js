@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { submit } from '../../../api/writes';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { messageOf } from '../../../hooks/useAction';
@@ -19,12 +19,14 @@ export const useOpenedDraft = (wanted, replaces) =>
 
 /**
  * A `useAppForm` that saves every change as the draft `key`. `send(write, title)` queues it, and
- * gives the outcome if the member is still looking; `discard()` deletes it.
+ * gives the outcome if the member is still looking; `save(changes)` settles once they are
+ * stored, and `discard()` deletes it. It cannot be sent while files are `attaching`.
  */
 export function useDraftForm(key, options) {
   const navigation = useNavigation();
   const form = useAppForm(options);
   const closed = useRef(false);
+  const [attaching, setAttaching] = useState(false);
   const { subscribe } = form;
 
   useEffect(
@@ -33,9 +35,7 @@ export function useDraftForm(key, options) {
         formState: { values: true },
         callback: ({ values, name }) => {
           if (!name || closed.current) return;
-          saveDraft(key, JSON.parse(JSON.stringify(values))).catch(error =>
-            toast.error(messageOf(error)),
-          );
+          saveDraft(key, { ...values }).catch(error => toast.error(messageOf(error)));
         },
       }),
     [subscribe, key],
@@ -54,10 +54,12 @@ export function useDraftForm(key, options) {
     return navigation.isFocused() ? outcome : undefined;
   }
 
+  const save = changes => saveDraft(key, { ...form.getValues(), ...changes });
+
   function discard() {
     closed.current = true;
     return discardDraft(key, form.getValues());
   }
 
-  return { ...form, key, send, discard };
+  return { ...form, key, save, send, discard, attaching, setAttaching };
 }

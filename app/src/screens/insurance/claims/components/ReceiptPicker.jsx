@@ -1,13 +1,13 @@
 import { MAX_RECEIPT_BYTES, MAX_RECEIPT_MEGABYTES, MAX_RECEIPTS } from '@rafiq/rules/claims/filing';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../../../components/common/Button';
 import Notice from '../../../../components/common/Notice';
 import PermissionNotice from '../../../../components/common/PermissionNotice';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
-import ControlField from '../../../../components/form/ControlField';
+import Field from '../../../../components/form/Field';
 import { useText } from '../../../../hooks/useText';
 import { dropKeptFile, keepFile } from '../../../../services/keptFiles';
 import { pickDocuments, pickPhotos, takePhoto } from '../../../../services/pickers';
@@ -29,74 +29,77 @@ async function keep(picked, held) {
   return { file: { ...(await keepFile({ base64, name: picked.name, type })), sha256 } };
 }
 
-const Picker = ({ value: receipts, onChange, current, locked }) => {
+/** A form's `receipts`: photos and PDFs, kept encrypted on the phone from the moment they are picked. */
+const ReceiptPicker = ({ form }) => {
   const { t } = useText();
+  const { field, fieldState } = useController({ control: form.control, name: 'receipts' });
+  const { isSubmitting } = useFormState({ control: form.control });
   const [faults, setFaults] = useState([]);
+  const receipts = field.value;
   const room = MAX_RECEIPTS - receipts.length;
+  const locked = isSubmitting || form.attaching;
 
   async function add(pick) {
     const { files, fault } = await pick(room);
     const found = fault ? [{ fault }] : [];
+    form.setAttaching(true);
     try {
       for (const picked of files) {
-        const kept = await keep(picked, current());
-        if (kept.file) onChange([...current(), kept.file]);
-        else found.push({ fault: kept.fault, name: picked.name });
+        const held = form.getValues('receipts');
+        const kept = await keep(picked, held);
+        if (kept.fault) {
+          found.push({ fault: kept.fault, name: picked.name });
+          continue;
+        }
+        // Stored before it is shown, so that a file on the screen outlives the app.
+        await form.save({ receipts: [...held, kept.file] });
+        field.onChange([...held, kept.file]);
       }
     } finally {
+      form.setAttaching(false);
       setFaults(found);
       await Promise.all(files.map(picked => picked.release()));
     }
   }
 
-  function remove(receipt) {
+  async function remove(receipt) {
+    const rest = receipts.filter(({ id }) => id !== receipt.id);
     setFaults([]);
-    onChange(receipts.filter(({ id }) => id !== receipt.id));
-    dropKeptFile(receipt);
+    field.onChange(rest);
+    await form.save({ receipts: rest });
+    await dropKeptFile(receipt);
   }
 
   const limits = { limit: MAX_RECEIPTS, megabytes: MAX_RECEIPT_MEGABYTES };
   const messages = faults.map(({ fault, name }) => t(`receipts.${fault}`, { ...limits, name }));
   return (
-    <Stack>
-      {receipts.length > 0 && (
-        <Thumbnails receipts={receipts} onRemove={locked ? undefined : remove} />
-      )}
-      <Stack row wrap gap="sm">
-        {SOURCES.map(({ name, icon, pick }) => (
-          <Button
-            key={name}
-            small
-            kind="tinted"
-            icon={icon}
-            title={t(`receipts.${name}`)}
-            disabled={locked || !room}
-            onPress={() => add(pick)}
-            style={styles.source}
-          />
-        ))}
+    <Field error={fieldState.error?.message}>
+      <Stack>
+        {receipts.length > 0 && (
+          <Thumbnails receipts={receipts} onRemove={locked ? undefined : remove} />
+        )}
+        <Stack row wrap gap="sm">
+          {SOURCES.map(({ name, icon, pick }) => (
+            <Button
+              key={name}
+              small
+              kind="tinted"
+              icon={icon}
+              title={t(`receipts.${name}`)}
+              disabled={locked || !room}
+              onPress={() => add(pick)}
+              style={styles.source}
+            />
+          ))}
+        </Stack>
+        <Text variant="small">{t('receipts.limits', { ...limits, added: receipts.length })}</Text>
+        {faults[0]?.fault === 'cameraDenied' ? (
+          <PermissionNotice message={messages[0]} />
+        ) : (
+          faults.length > 0 && <Notice tone="error" message={[...new Set(messages)].join('\n')} />
+        )}
       </Stack>
-      <Text variant="small">{t('receipts.limits', { ...limits, added: receipts.length })}</Text>
-      {faults[0]?.fault === 'cameraDenied' ? (
-        <PermissionNotice message={messages[0]} />
-      ) : (
-        faults.length > 0 && <Notice tone="error" message={[...new Set(messages)].join('\n')} />
-      )}
-    </Stack>
-  );
-};
-
-/** A form's `receipts`: photos and PDFs, kept encrypted on the phone from the moment they are picked. */
-const ReceiptPicker = ({ form }) => {
-  const { isSubmitting } = useFormState({ control: form.control });
-  return (
-    <ControlField
-      as={Picker}
-      form={form}
-      name="receipts"
-      current={() => form.getValues('receipts')}
-      locked={isSubmitting}
-    />
+    </Field>
   );
 };
 

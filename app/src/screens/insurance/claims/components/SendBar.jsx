@@ -27,7 +27,7 @@ const SendBar = ({ form, labels = {}, ...button }) => {
           {t('filing.mend', { fields: faulty.map(name => labels[name]).join(t('filing.comma')) })}
         </Text>
       )}
-      <SubmitButton form={form} icon="send" {...button} />
+      <SubmitButton form={form} icon="send" disabled={form.attaching} {...button} />
     </>
   );
 };
