@@ -73,7 +73,10 @@ test('marked health values reach no log, crash report, notification or plain sto
   ).toBe(500);
 
   await page.evaluate(mark => {
-    Number.prototype.toFixed = () => {
+    const { toFixed } = Number.prototype;
+    Number.prototype.toFixed = function (digits) {
+      // Only an amount breaks: the dental limit.
+      if (Number(this) !== 2000) return toFixed.call(this, digits);
       throw Object.assign(new Error(mark), { value: mark });
     };
   }, MARK);
