@@ -36,10 +36,11 @@ async function faultsAcrossRows(ctx, kind, refused) {
 /** The kind's `outcome` has a row per record: `line`, `name`, `is_new` and the changed `fields`. */
 async function summarize({ db, query }, { outcome }) {
   const { rows } = await sql`
+    with outcome as materialized (${outcome})
     select count(*) filter (where is_new) as created,
       count(*) filter (where not is_new and fields <> '{}') as updated,
       count(*) filter (where not is_new and fields = '{}') as unchanged
-    from (${outcome}) outcome
+    from outcome
   `.execute(db);
   if (!query.dryRun) return rows[0];
   const changes = await sql`
@@ -53,6 +54,8 @@ async function summarize({ db, query }, { outcome }) {
 
 async function mergeAsSet(ctx, kind) {
   const { id, refused, errors } = ctx.prepared;
+  // Compiling these statements takes longer than running them.
+  await runAll(ctx, 'set local jit = off', `set local work_mem = '32MB'`);
   await loadIncoming(ctx, kind, id);
   await kind.compare?.(ctx);
   errors.push(...(await faultsAcrossRows(ctx, kind, refused)));

@@ -5,8 +5,16 @@ import { access } from 'node:fs/promises';
 async function reach(url, options) {
   try {
     return await fetch(url, options);
-  } catch {
-    throw new Error(`No Rafiq server answers at ${new URL(url).origin}. Start one, or pass --url.`);
+  } catch (error) {
+    const { origin } = new URL(url);
+    const neverSent =
+      ['connect', 'getaddrinfo'].includes(error.cause?.syscall) || error.cause?.errors;
+    throw new Error(
+      neverSent
+        ? `No Rafiq server answers at ${origin}. Start one, or pass --url.`
+        : `No answer came from ${origin} (${error.cause?.code ?? error.cause?.message ?? error.message}). The command may still take effect, so look before repeating it.`,
+      { cause: error },
+    );
   }
 }
 

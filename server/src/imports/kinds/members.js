@@ -90,6 +90,7 @@ export const compare = ctx =>
         min(date_of_birth) as date_of_birth, min(gender) as gender, min(phone) as phone
       from incoming group by member_key
     ) i left join members m using (member_key)`,
+    'create index on people (member_key)',
     'analyze people',
     `create temp table periods on commit drop as
     select i.line, i.policy_no, i.start_date, i.end_date, i.class, i.network_tier,
@@ -108,8 +109,34 @@ export const compare = ctx =>
     ) i join people p using (member_key)
     left join covers c
       on (c.member_id, c.policy_no, c.start_date) = (p.id, i.policy_no, i.start_date)`,
+    'create index on periods (member_id)',
     'analyze periods',
   );
+
+// These two sort instead of joining the file to itself, where one poor estimate would take hours.
+
+/** Each person beside the other member, stored or earlier in the file, who has their national ID. */
+const ID_OWNERS = sql`
+  select line, coalesce(
+    (select member_no from members where national_id_hash = p.national_id_hash and id <> p.id),
+    lag(member_no) over (partition by national_id_hash order by line)
+  ) as owner from people p where national_id_hash is not null`;
+
+/** Each period beside one that it overlaps. Both would have limits of their own, which doubles them. */
+const OVERLAPS = sql`
+  select line, case
+    when lag(end_date) over by_start > start_date then lag(dates) over by_start
+    when lead(start_date) over by_start < end_date then lead(dates) over by_start
+  end as other
+  from (
+    select distinct on (cover_id) *, start_date || ' – ' || end_date as dates from (
+      select line, cover_id, member_id, policy_no, start_date, end_date from periods
+      union all
+      select null, c.id, member_id, policy_no, start_date, end_date
+      from people p join covers c on c.member_id = p.id where not p.is_new
+    ) given_or_stored order by cover_id, line
+  ) afterwards
+  window by_start as (partition by member_id, policy_no order by start_date)`;
 
 export function faults({ today }, refused) {
   // A principal whose own row was refused is not reported again on each dependent's.
@@ -119,8 +146,6 @@ export function faults({ today }, refused) {
     left join people p on p.member_key = i.principal_key
     left join members m on m.member_key = i.principal_key
     where i.relation <> 'self'`;
-  const idTaken = join =>
-    fault('nationalId', 'importIdTaken', sql`from people i ${join}`, 'o.member_no');
   return [
     fault('memberNo', 'required', where(sql`member_key = ''`)),
     fault('endDate', 'importEndsBeforeStart', where(sql`end_date < start_date`)),
@@ -149,33 +174,25 @@ export function faults({ today }, refused) {
       'importOtherFamily',
       sql`from people i where (relation = 'self') <> (old_relation = 'self')`,
     ),
-    idTaken(sql`join (
-      select distinct on (national_id_hash) * from people order by national_id_hash, line
-    ) o on o.national_id_hash = i.national_id_hash and o.id <> i.id`),
-    idTaken(sql`join members o on o.national_id_hash = i.national_id_hash and o.id <> i.id`),
-    // Each period has limits of its own, so two at once would double them.
+    fault(
+      'nationalId',
+      'importIdTaken',
+      sql`from (${ID_OWNERS}) i where owner is not null`,
+      'owner',
+    ),
     fault(
       'startDate',
       'importOverlap',
-      sql`from periods i join (
-        select member_id, cover_id, policy_no, start_date, end_date from periods
-        union all
-        select member_id, id, policy_no, start_date, end_date from covers c
-        where member_id in (select id from people)
-          and not exists (select from periods where cover_id = c.id)
-      ) o on (o.member_id, o.policy_no) = (i.member_id, i.policy_no) and o.cover_id <> i.cover_id
-        and o.start_date < i.end_date and i.start_date < o.end_date`,
-      `o.start_date || ' – ' || o.end_date`,
+      sql`from (${OVERLAPS}) i where line is not null and other is not null`,
+      'other',
     ),
   ];
 }
 
 export const outcome = sql`
-  select p.line, p.member_no as name, p.is_new, p.fields || coalesce(c.fields, '{}') as fields
-  from people p left join (
-    select member_id, array_agg(distinct field) as fields from periods, unnest(fields) field
-    group by member_id
-  ) c on c.member_id = p.id`;
+  select line, member_no as name, is_new,
+    fields || array(select distinct unnest(c.fields) from periods c where c.member_id = p.id) as fields
+  from people p`;
 
 /** Each new or changed cover. Its `old_` columns are its own from before, or its predecessor's. */
 const CHANGES = sql`(
