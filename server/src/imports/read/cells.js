@@ -71,7 +71,7 @@ export const cell = {
   code,
   decimal,
   percent,
-  amount,
+  amount: Object.assign(amount, { needsRow: true }),
   choice,
   list: content =>
     String(content)

@@ -34,7 +34,7 @@ function yearMonthDay(text, dateOrder) {
 /** A date as spreadsheets and people write it, as `YYYY-MM-DD`. Nothing is guessed. */
 export function readDate(cell, { dateOrder }) {
   const text = foldDigits(cell);
-  if (/^20\d\d-\d\d-\d\d$/.test(text)) return text;
+  if (/^(19|20)\d\d-\d\d-\d\d$/.test(text)) return text;
   if (/^\d{5}(\.\d+)?$/.test(text)) return addDays(EXCEL_DAY_ZERO, Math.floor(text));
   const [year, month, day] = yearMonthDay(foldSearch(text).replace(TIME, ''), dateOrder);
   if (year >= 1300 && year < 1500) throw new Problem('importHijri');

@@ -6,10 +6,23 @@ import { csvSheets } from './csv.js';
 import { findHeader, isBlank } from './header.js';
 import { openScratch } from './scratch.js';
 
+const REMEMBERED_CELLS = 1000;
 const ZIP = '504b0304';
 const OLD_OR_LOCKED_WORKBOOK = 'd0cf11e0';
 
-function readRow(kind, header, cells, options) {
+/** Reads a column's cells. Most columns repeat a few values, so the first of them are remembered. */
+function columnReader(read = String, options) {
+  const known = new Map();
+  return (cell, row) => {
+    if (known.has(cell)) return known.get(cell);
+    const content = contentOf(cell);
+    const value = content === undefined ? undefined : read(content, options, row);
+    if (known.size < REMEMBERED_CELLS && !read.needsRow) known.set(cell, value);
+    return value;
+  };
+}
+
+function readRow({ kind, header, readers, options }, cells) {
   const raw = {};
   header.names.forEach((name, index) => name && (raw[name] = cells[index]));
   // A stray delimiter moves every later cell, so nothing else in the row can be believed.
@@ -20,8 +33,8 @@ function readRow(kind, header, cells, options) {
   const unread = {};
   for (const [name, cell] of Object.entries(raw)) {
     try {
-      const content = contentOf(cell);
-      if (content !== undefined) record[name] = (kind.cells[name] ?? String)(content, options, raw);
+      const value = readers[name](cell, raw);
+      if (value !== undefined) record[name] = value;
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
       unread[name] = error;
@@ -57,11 +70,14 @@ export async function* readRecords(file, kind, options, onHeader) {
   try {
     const header = await findHeader(await sheetsOf(file, spill), { ...options, columns, required });
     onHeader(header);
+    const readers = Object.fromEntries(
+      columns.map(name => [name, columnReader(kind.cells[name], options)]),
+    );
     const repeatsHeader = cells => header.cells.every((heading, at) => heading === cells[at]);
     for await (const { number: row, cells, share } of header.sheet.rows()) {
       if (row <= header.number || isBlank(cells) || repeatsHeader(cells)) continue;
       if (row - header.number > limit) throw new Problem('importRows', { limit, row });
-      yield { row, share, ...readRow(kind, header, cells, options) };
+      yield { row, share, ...readRow({ kind, header, readers, options }, cells) };
     }
   } finally {
     await spill.close();
