@@ -1,5 +1,6 @@
 import { field, joi } from '@rafiq/rules/common/schema';
 import { ofMember, staff } from '../core/access.js';
+import { Refusal } from '../core/errors.js';
 import { memberNamed } from '../members/queries.js';
 import { importFhir } from './in/import.js';
 import { exportMember } from './out/export.js';
@@ -67,13 +68,11 @@ const routes = [
   },
 ];
 
-export default {
-  routes,
-  texts: [texts],
-  plugin: app =>
-    app.addContentTypeParser(
-      FHIR_JSON,
-      { parseAs: 'string' },
-      app.getDefaultJsonParser('error', 'error'),
-    ),
-};
+function acceptFhirJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(FHIR_JSON, { parseAs: 'string' }, (request, text, done) =>
+    parse(request, text, (error, body) => done(error && new Refusal(400, 'fhirNotJson'), body)),
+  );
+}
+
+export default { routes, texts: [texts], plugin: acceptFhirJson };

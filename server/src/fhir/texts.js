@@ -11,6 +11,10 @@ export default {
     },
   },
   errors: {
+    fhirNotJson: {
+      en: 'This is not valid JSON. XML, comments and trailing commas are not read.',
+      ar: 'هذا ليس JSON صالحًا. لا تُقرأ صيغة XML ولا التعليقات ولا الفواصل الزائدة.',
+    },
     fhirNothing: {
       en: 'Send a FHIR R4 Claim or ClaimResponse in JSON, or a Bundle that holds one.',
       ar: 'أرسل مورد Claim أو ClaimResponse من FHIR R4 بصيغة JSON، أو حزمة Bundle تحوي أحدهما.',
