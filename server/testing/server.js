@@ -14,6 +14,7 @@ import { advanceClock } from '../src/demo/index.js';
 import { benefitRows, familyRows, toCsv } from '../src/demo/insurer.js';
 import { createDemoStaff, seedDemo } from '../src/demo/seed.js';
 import { createServer } from '../src/server.js';
+import { emptyCluster } from './empty-cluster.js';
 
 export const RAFIQ = fileURLToPath(new URL('../bin/rafiq.js', import.meta.url));
 const { TEST_DATABASE_URL, SAMPLES_DIR } = process.env;
@@ -47,7 +48,7 @@ export async function startTestServer({ now = START, env, seeded, overrides = WH
   const dataDir = await mkdtemp(join(tmpdir(), 'rafiq-'));
   const server = await createServer({
     mode: 'demo',
-    inMemory: true,
+    inMemory: TEST_DATABASE_URL ? true : { loadDataDir: await emptyCluster() },
     env: {
       PORT: '0',
       RATE_LIMIT_USER: '1000000',
