@@ -56,6 +56,7 @@ export async function createServer({ mode, env, inMemory = false, overrides }) {
       await services.realtime.close();
       await app.close();
       await services.jobs.stop();
+      await services.realtime.drain();
       await database.close();
     },
   };

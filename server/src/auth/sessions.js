@@ -1,24 +1,28 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@rafiq/rules/common/calendar';
-import { jwtVerify, SignJWT } from 'jose';
-import { sql } from 'kysely';
+import { SignJWT } from 'jose';
 import { sameSecret } from '../core/crypto.js';
+import { batched } from '../core/db/batch.js';
 import { signInRequired } from '../core/errors.js';
 
 const ACCESS_LIFETIME = 15 * MINUTE;
 export const SESSION_IDLE_LIMIT = 90 * DAY;
 const RACE_GRACE = MINUTE;
 
-const signingKeys = new WeakMap();
-function signingKey(crypto) {
-  if (!signingKeys.has(crypto)) {
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-    signingKeys.set(
-      crypto,
-      subtle.importKey('raw', crypto.keyFor('access token'), algorithm, false, ['sign', 'verify']),
-    );
-  }
-  return signingKeys.get(crypto);
+const signingKey = crypto => crypto.keyFor('access token');
+
+/**
+ * The claims of one of our own tokens. jose would check it on the thread pool, at several times the
+ * cost and behind any photo that is being decoded. Nothing is read before the signature matches.
+ */
+function readAccessToken(crypto, token, at) {
+  const cut = token.lastIndexOf('.');
+  const signed = token.slice(0, cut);
+  const signature = createHmac('sha256', signingKey(crypto)).update(signed).digest('base64url');
+  if (!sameSecret(token.slice(cut + 1), signature)) throw signInRequired();
+  const claims = JSON.parse(Buffer.from(signed.split('.')[1], 'base64url'));
+  if (claims.exp * 1000 <= at) throw signInRequired();
+  return claims;
 }
 
 const refreshTokenOf = (crypto, id, generation) =>
@@ -35,7 +39,7 @@ async function tokensFor({ crypto, now }, { id, userId, generation }) {
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
     .setExpirationTime(new Date(+now + ACCESS_LIFETIME))
-    .sign(await signingKey(crypto));
+    .sign(signingKey(crypto));
   return { accessToken, refreshToken: refreshTokenOf(crypto, id, generation), userId };
 }
 
@@ -87,20 +91,20 @@ export async function refreshSession(ctx, token) {
   return signInRequired();
 }
 
+const familiesOf = batched(
+  'sessionId',
+  `select s.id as session_id, s.used_generation,
+    m.id, m.user_id, m.relation, m.date_of_birth, m.consent_at
+  from sessions s join members m using (user_id)
+  where s.id = any($1) and s.ended_at is null
+  order by m.relation <> 'self', m.date_of_birth`,
+);
+
 /** The actor behind an access token, with their family, principal first, in one query. */
 export async function identifyMember({ db, crypto, clock }, token, { at = clock.now() } = {}) {
-  const { payload } = await jwtVerify(token, await signingKey(crypto), {
-    algorithms: ['HS256'],
-    currentDate: at,
-  }).catch(() => {
-    throw signInRequired();
-  });
-  const { rows } = await sql`
-    select s.used_generation, m.id, m.user_id, m.relation, m.date_of_birth, m.consent_at
-    from sessions s join members m using (user_id)
-    where s.id = ${payload.sid} and s.ended_at is null
-    order by m.relation <> 'self', m.date_of_birth
-  `.execute(db);
+  if (typeof token !== 'string') throw signInRequired();
+  const payload = readAccessToken(crypto, token, at);
+  const rows = await familiesOf(db, payload.sid);
   if (!rows.length) throw signInRequired();
   if (payload.gen > rows[0].usedGeneration) {
     await db

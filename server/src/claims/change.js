@@ -50,12 +50,11 @@ export async function announce(ctx, claim, before, { event = claim.status, ...da
 /** Stores `changes` to a claim that this write has locked, and gives the claim as it now is. */
 export async function changeClaim(ctx, before, changes, step) {
   const stored = { ...changes, version: before.version + 1, updatedAt: ctx.now };
-  const { userId } = await ctx.db
-    .updateTable('claims')
-    .set(toColumns(stored))
-    .where('id', '=', before.id)
-    .returning(OWNER)
-    .executeTakeFirstOrThrow();
+  const { db, send } = ctx;
+  send(db.updateTable('claims').set(toColumns(stored)).where('id', '=', before.id));
+  const { userId } = before.userId
+    ? before
+    : await db.selectFrom('claims').select(OWNER).where('id', '=', before.id).executeTakeFirst();
   const claim = { ...before, ...stored, userId };
   await announce(ctx, claim, before, step);
   return claim;

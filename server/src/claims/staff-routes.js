@@ -15,7 +15,7 @@ import { presentClaim } from './present.js';
 import { assigneeField, assigneeNamed, listQueue, queueQuery } from './queue.js';
 import { checkVersion, setClaimStatus } from './status.js';
 
-const OF_CLAIM = { table: 'claims', byReference: true };
+const OF_CLAIM = { table: 'claims', byReference: true, withUser: true };
 const decider = staff(['claims'], OF_CLAIM);
 const reader = staff(['claims', 'support'], OF_CLAIM);
 

@@ -1,5 +1,7 @@
 import { ID_PATTERN } from '@rafiq/rules/common/schema';
 import { isReadOnly } from '@rafiq/rules/members/cover';
+import { snakeCase } from './db/names.js';
+import { query } from './db/sql.js';
 import { notFound, Refusal } from './errors.js';
 
 export const ROLES = ['claims', 'support', 'care', 'admin'];
@@ -24,25 +26,25 @@ export const ofRecord = (table, { consentFree = false } = {}) => ({
   consentFree,
 });
 
-/** Staff with any of `roles`. With `table`, sets `ctx.record` from `:id`, an id or a reference. */
-export const staff = (roles, { table, byReference = false } = {}) => ({
-  kind: 'staff',
-  roles,
-  table,
-  byReference,
-});
+/**
+ * Staff with any of `roles`. With `table`, sets `ctx.record` from `:id`, an id or a reference.
+ * `withUser` adds the `userId` of the family that the record's member is in.
+ */
+export const staff = (roles, record) => ({ kind: 'staff', roles, ...record });
 
-async function loadRecord({ db, params }, { table, byReference }, writing) {
+const USER = ', (select user_id from members where id = r.member_id)';
+
+async function loadRecord({ db, params }, { table, byReference, withUser }, writing) {
   const isId = ID_PATTERN.test(params.id);
   if (!isId && !byReference) throw notFound();
-  const record = await db
-    .selectFrom(table)
-    .selectAll()
-    .where(isId ? 'id' : 'reference', '=', isId ? params.id : params.id.toUpperCase())
-    .$if(writing, query => query.forNoKeyUpdate())
-    .executeTakeFirst();
-  if (!record) throw notFound();
-  return record;
+  const { rows } = await query(
+    db,
+    `select *${withUser ? USER : ''} from ${snakeCase(table)} r
+    where ${isId ? 'id' : 'reference'} = $1 ${writing ? 'for no key update' : ''}`,
+    [isId ? params.id : params.id.toUpperCase()],
+  );
+  if (!rows.length) throw notFound();
+  return rows[0];
 }
 
 /** Whether a row belongs to the signed-in user's family. */

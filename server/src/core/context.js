@@ -1,6 +1,17 @@
-import { dateIn } from '@rafiq/rules/common/calendar';
+import { dateIn, MINUTE } from '@rafiq/rules/common/calendar';
 
 export const SYSTEM = { kind: 'system', id: null };
+
+let known = {};
+
+/** Asking a time zone is slow, and its answer holds for the minute. */
+function todayIn(timeZone, now) {
+  const minute = Math.floor(now / MINUTE);
+  if (known.minute !== minute || known.timeZone !== timeZone) {
+    known = { minute, timeZone, date: dateIn(now, timeZone) };
+  }
+  return known.date;
+}
 
 /** What every handler is given: the services, one reading of the clock, and who is asking. */
 export function createContext(services, { actor = SYSTEM, language = 'en', ...rest } = {}) {
@@ -12,8 +23,6 @@ export function createContext(services, { actor = SYSTEM, language = 'en', ...re
     language,
     t: services.translate[language],
     now,
-    get today() {
-      return dateIn(now, services.config.timeZone);
-    },
+    today: todayIn(services.config.timeZone, now),
   };
 }

@@ -13,7 +13,9 @@ const TAG_END = NONCE_END + 16;
 
 /** Encryption and keyed hashes, each under its own key derived from the one secret. */
 export function createCrypto(secret) {
-  const keyFor = purpose => Buffer.from(hkdfSync('sha256', secret, '', `rafiq ${purpose}`, 32));
+  const keys = {};
+  const keyFor = purpose =>
+    (keys[purpose] ??= Buffer.from(hkdfSync('sha256', secret, '', `rafiq ${purpose}`, 32)));
   const sealKey = keyFor('seal');
   const hashKey = keyFor('hash');
 

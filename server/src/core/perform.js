@@ -1,20 +1,29 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { check } from '@rafiq/rules/common/schema';
 import { authorize, owns } from './access.js';
-import { lock } from './db/sql.js';
+import { lock, query } from './db/sql.js';
 import { badFields, conflict, Refusal } from './errors.js';
 import { subjectOf, subjectsRead } from './subjects.js';
 import { write } from './write.js';
 
-const MOST_DEPTH = 16;
+const MOST_DEPTH = 64;
 
-const isDeeperThan = (depth, value) =>
+// A file, as a Buffer or a stream, is not looked into.
+const isNested = value =>
   typeof value === 'object' &&
   value !== null &&
-  (depth === 0 || Object.values(value).some(inner => isDeeperThan(depth - 1, inner)));
+  (Array.isArray(value) || Object.getPrototypeOf(value) === Object.prototype);
+
+function isDeeperThan(depth, value) {
+  if (!isNested(value)) return false;
+  if (depth === 0) return true;
+  if (Array.isArray(value)) return value.some(inner => isDeeperThan(depth - 1, inner));
+  for (const key in value) if (isDeeperThan(depth - 1, value[key])) return true;
+  return false;
+}
 
 function validated(operation, ctx, input) {
-  if (!operation.file && isDeeperThan(MOST_DEPTH, input.body)) throw new Refusal(400, 'unreadable');
+  if (isDeeperThan(MOST_DEPTH, input.body)) throw new Refusal(400, 'unreadable');
   const parts = {};
   for (const part of ['query', 'body']) {
     if (!operation[part]) continue;
@@ -25,19 +34,21 @@ function validated(operation, ctx, input) {
   return parts;
 }
 
-function fingerprintOf({ crypto, params, uploads = [] }, action, body) {
+/** `text` is a JSON body as it came, which spares writing a large one out again. */
+function fingerprintOf({ crypto, params, uploads = [] }, action, { body, text }) {
   const digests = uploads.map(({ bytes }) => createHash('sha256').update(bytes).digest('hex'));
-  return crypto.hash('request', JSON.stringify([action, params, body, digests]));
+  const request = JSON.stringify([action, params, digests]);
+  return crypto.hash(`request ${request}`, text ?? JSON.stringify(body ?? null));
 }
 
 /** Takes the key for this write, or waits for the write that has it and gives that one's answer. */
 async function earlierAnswer({ db, actor, now, crypto }, key, fingerprint) {
-  const taken = await db
-    .insertInto('idempotency')
-    .values({ actorId: actor.id, key, fingerprint, createdAt: now })
-    .onConflict(existing => existing.doNothing())
-    .returning('key')
-    .executeTakeFirst();
+  const { numAffectedRows: taken } = await query(
+    db,
+    `insert into idempotency (actor_id, key, fingerprint, created_at) values ($1, $2, $3, $4)
+    on conflict do nothing`,
+    [actor.id, key, fingerprint, now],
+  );
   if (taken) return undefined;
   const earlier = await db
     .selectFrom('idempotency')
@@ -75,17 +86,22 @@ async function performRead(operation, ctx, action) {
   return answer;
 }
 
-async function performWrite(operation, ctx, action, { key, body }) {
+async function performWrite(operation, ctx, action, { key, ...sent }) {
   if (operation.prepare) {
     const found = await authorize(ctx, operation.access, true);
     ctx.prepared = await operation.prepare({ ...ctx, ...found });
   }
   const keyed = key && ctx.actor.id;
-  const fingerprint = keyed && fingerprintOf(ctx, action, body);
+  const fingerprint = keyed && fingerprintOf(ctx, action, sent);
   const outcome = await write(ctx, async trx => {
-    const earlier = keyed && (await earlierAnswer(trx, key, fingerprint));
+    const [earlier, found] = await Promise.all([
+      keyed && earlierAnswer(trx, key, fingerprint),
+      // A repeat gets its first answer even if that write removed the record.
+      authorize(trx, operation.access, true).catch(error => error),
+    ]);
     if (earlier) return earlier.answer;
-    Object.assign(trx, await authorize(trx, operation.access, true));
+    if (found instanceof Error) throw found;
+    Object.assign(trx, found);
     const answer = await (operation.creates ? createOnce(trx, operation) : operation.handler(trx));
     if (answer instanceof Refusal) return answer;
     if (ctx.actor.id && !trx.hasAudit() && operation.audited !== false) {

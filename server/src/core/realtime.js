@@ -1,8 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Server } from 'socket.io';
 import { createContext } from './context.js';
 import { errorBody, toRefusal } from './errors.js';
 import { languageOf } from './i18n.js';
+import { presentNotification } from './notification.js';
 import { perform } from './perform.js';
+
+const GATHER_MS = 10;
 
 async function answerEvent(services, socket, operation, body) {
   const { token, language: asked } = socket.handshake.auth;
@@ -17,6 +21,31 @@ async function answerEvent(services, socket, operation, body) {
     if (refusal.status >= 500) services.onError(error, `${operation.event} failed`);
     return errorBody(refusal, services.translate[language]);
   }
+}
+
+/**
+ * `emit` reaches this process's phones at once. The other processes get the events of a few
+ * milliseconds as one message. `drain` lets the last of them leave.
+ */
+function emitterOf(io, { config, translate }) {
+  function emitHere(userId, event, payload) {
+    const room = `user:${userId}`;
+    if (!io.sockets.adapter.rooms.has(room)) return;
+    const shown = event === 'notification' ? presentNotification(translate, payload) : payload;
+    io.local.to(room).emit(event, shown);
+  }
+  const outbox = [];
+  const flush = () => io.serverSideEmit('events', `[${outbox.splice(0)}]`);
+  io.on('events', text => JSON.parse(text).forEach(event => emitHere(...event)));
+  return {
+    drain: () => outbox.length && sleep(2 * GATHER_MS),
+    emit(...event) {
+      if (config.databaseUrl && outbox.push(JSON.stringify(event)) === 1) {
+        setTimeout(flush, GATHER_MS);
+      }
+      emitHere(...event);
+    },
+  };
 }
 
 /** The members' socket. With PostgreSQL, an event reaches its phone from any process. */
@@ -55,7 +84,7 @@ export async function createRealtime(services, httpServer) {
 
   return {
     io,
-    emit: (userId, event, payload) => io.to(`user:${userId}`).emit(event, payload),
+    ...emitterOf(io, services),
     endSession: sessionId => io.in(`session:${sessionId}`).disconnectSockets(true),
     /** Drops this process's connections, which then reconnect to another. */
     async close() {

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { json } from './db/sql.js';
-import { presentNotification } from './notification.js';
 
 function effectsFor(ctx, pending) {
   const emit = (userId, event, payload) =>
@@ -18,7 +16,7 @@ function effectsFor(ctx, pending) {
     notify({ params = {}, ...rest }) {
       const notification = { id: randomUUID(), createdAt: ctx.now, params, ...rest };
       pending.notifications.push(notification);
-      emit(notification.userId, 'notification', presentNotification(ctx.translate, notification));
+      emit(notification.userId, 'notification', notification);
     },
     /** Stores the answer that a repeat of this request will get. */
     rememberAnswer: (key, answer) => Object.assign(pending, { key, answer }),
@@ -26,41 +24,40 @@ function effectsFor(ctx, pending) {
   };
 }
 
-/** Stores all of a write's side effects in one round trip. */
-async function store(
-  db,
-  { now, actor },
-  { audit, timeline, notifications, key = null, answer = null },
-) {
-  if (!audit.length && !timeline.length && !notifications.length && !key) return;
-  await sql`
-    with audited as (
-      insert into audit (at, actor_kind, actor_id, action, subject_id, member_id, data)
-      select ${now}, ${actor.kind}, ${actor.id}, * from json_to_recordset(${json(audit)})
-        as r (action text, "subjectId" uuid, "memberId" uuid, data jsonb)
-    ), recorded as (
-      insert into timeline (at, by, subject_id, event, data)
-      select ${now}, ${actor.kind}, * from json_to_recordset(${json(timeline)})
-        as r ("subjectId" uuid, event text, data jsonb)
-    ), notified as (
-      insert into notifications (created_at, id, user_id, member_id, topic, kind, params, link)
-      select ${now}, * from json_to_recordset(${json(notifications)})
-        as r (id uuid, "userId" uuid, "memberId" uuid, topic text, kind text, params jsonb, link text)
-    )
-    update idempotency set answer = ${answer} where actor_id = ${actor.id} and key = ${key}
-  `.execute(db);
+const STORE_EFFECTS = `
+  with audited as (
+    insert into audit (at, actor_kind, actor_id, action, subject_id, member_id, data)
+    select $1, $2, $3, * from json_to_recordset($4)
+      as r (action text, "subjectId" uuid, "memberId" uuid, data jsonb)
+  ), recorded as (
+    insert into timeline (at, by, subject_id, event, data)
+    select $1, $2, * from json_to_recordset($5) as r ("subjectId" uuid, event text, data jsonb)
+  ), notified as (
+    insert into notifications (created_at, id, user_id, member_id, topic, kind, params, link)
+    select $1, * from json_to_recordset($6)
+      as r (id uuid, "userId" uuid, "memberId" uuid, topic text, kind text, params jsonb, link text)
+  )
+  update idempotency set answer = $8 where actor_id = $3 and key = $7
+`;
+
+/** Stores all of a write's side effects in one statement. */
+function store(send, { now, actor }, { audit, timeline, notifications, key, answer }) {
+  const lists = [audit, timeline, notifications];
+  if (!key && !lists.some(list => list.length)) return;
+  const parameters = [now, actor.kind, actor.id, ...lists.map(json), key, answer];
+  send({ sql: STORE_EFFECTS, parameters });
 }
 
 /**
- * The one write path. `work` gets a context whose `db` is a transaction, with `audit`, `timeline`,
- * `notify`, `emit` and `afterCommit`. Everything is stored together or not at all, and socket
- * events leave only after the commit.
+ * The one write path. `work` gets a context whose `db` is a transaction, with `send`, `audit`,
+ * `timeline`, `notify`, `emit` and `afterCommit`. Everything is stored together or not at all, and
+ * socket events leave only after the commit.
  */
 export async function write(ctx, work) {
   const pending = { audit: [], timeline: [], notifications: [], afterCommit: [] };
-  const result = await ctx.db.transaction().execute(async db => {
-    const outcome = await work({ ...ctx, ...effectsFor(ctx, pending), db });
-    await store(db, ctx, pending);
+  const result = await ctx.db.pipelined(async (db, send) => {
+    const outcome = await work({ ...ctx, ...effectsFor(ctx, pending), db, send });
+    store(send, ctx, pending);
     return outcome;
   });
   for (const action of pending.afterCommit) {

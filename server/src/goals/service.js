@@ -45,7 +45,7 @@ export async function createGoal(ctx) {
   const { metric, target, unit = baseUnit(metric), direction, endDate } = ctx.body;
   const problem = goalDateProblem(endDate, today);
   if (problem) throw badFields({ endDate: problem });
-  await lockHealth(db, member.id);
+  lockHealth(ctx, member.id);
   const goal = {
     id: ctx.id,
     memberId: member.id,

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { batched } from '../core/db/batch.js';
 import { signInRequired } from '../core/errors.js';
 
 /** Only the token's hash is stored, so this is the one time that it can be read. */
@@ -15,11 +15,14 @@ export async function issueToken(
   return { id, name, roles, token };
 }
 
+const holdersOf = batched(
+  'tokenHash',
+  `select id, name, roles, token_hash from staff_tokens
+  where token_hash = any($1) and revoked_at is null`,
+);
+
 export async function identifyStaff({ db, crypto }, token = '') {
-  const { rows } = await sql`
-    select id, name, roles from staff_tokens
-    where token_hash = ${crypto.hash('staff token', token)} and revoked_at is null
-  `.execute(db);
-  if (!rows.length) throw signInRequired();
-  return { kind: 'staff', ...rows[0] };
+  const [holder] = await holdersOf(db, crypto.hash('staff token', token));
+  if (!holder) throw signInRequired();
+  return { kind: 'staff', id: holder.id, name: holder.name, roles: holder.roles };
 }

@@ -75,15 +75,15 @@ export function riskOf({ context, alerts, riskHistory, today }) {
   return { ...risk, trend: riskTrend(risk.score, compared?.score), compared, history };
 }
 
-/** Stores the twin and the day's risk, and in the same round trip rolls up the `added` readings. */
+/** Stores the twin and the day's risk, and rolls up the `added` readings. */
 export function saveRecord(ctx, record, added) {
-  const { db, now } = ctx;
+  const { send, now } = ctx;
   const { member, twin, lastDeviceAt } = record;
-  return sql`
+  send(sql`
     with rolled_up as (${addingToRollups(ctx, member.id, added)})
     insert into twins (member_id, state, risk_history, last_device_at, updated_at)
     values (${member.id}, ${json(twin)}, ${json(riskOf(record).history)}, ${lastDeviceAt}, ${now})
     on conflict (member_id) do update set state = excluded.state, updated_at = excluded.updated_at,
       risk_history = excluded.risk_history, last_device_at = excluded.last_device_at
-  `.execute(db);
+  `);
 }

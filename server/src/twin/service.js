@@ -18,7 +18,7 @@ import {
   readingsBeside,
   readingsBetween,
 } from '../vitals/readings.js';
-import { addingToRollups, clearRollups } from '../vitals/rollups.js';
+import { addingToRollups, clearingRollups } from '../vitals/rollups.js';
 import { spanOfDays } from '../vitals/series.js';
 import { checkBatch, planBatch } from './batch.js';
 import { loadRecord, saveRecord } from './record.js';
@@ -38,9 +38,9 @@ async function without(ctx, record, readings) {
     kind === 'steps' ? [] : readingsBeside(ctx.db, member.id, kind, span),
   ]);
   const remaining = [...within, ...beside];
-  await clearRollups(ctx.db, member.id, kind, [...days]);
+  ctx.send(clearingRollups(ctx.db, member.id, kind, [...days]));
   const onThoseDays = remaining.filter(({ at }) => days.has(dayNumber(at, timeZone)));
-  await addingToRollups(ctx, member.id, onThoseDays).execute(ctx.db);
+  ctx.send(addingToRollups(ctx, member.id, onThoseDays));
   // A step total is replaced all day long, and no alert rests on one alone.
   if (kind === 'steps') return { ...record, twin: replaceDays(twin, readings, remaining, context) };
   const result = dropReadings({ twin, readings, remaining, alerts }, context);
@@ -102,7 +102,7 @@ async function revise(ctx, member, { fresh = [], removed = [] }) {
     Number(record.lastDeviceAt),
   );
   const lastDeviceAt = heard ? new Date(heard) : null;
-  await saveRecord(ctx, { ...record, twin: result.twin, alerts, lastDeviceAt }, added);
+  saveRecord(ctx, { ...record, twin: result.twin, alerts, lastDeviceAt }, added);
   const changes = changesBetween(before, alerts);
   await storeAlerts(ctx, member, changes);
   await settleGoals(ctx, member, record.goals, { added, removed });
@@ -112,7 +112,7 @@ async function revise(ctx, member, { fresh = [], removed = [] }) {
 export async function takeReadings(ctx) {
   const { db, member, body } = ctx;
   const { readings, rejected } = checkBatch(ctx, body.readings);
-  await lockHealth(db, member.id);
+  lockHealth(ctx, member.id);
   const { fresh, stale } = await planBatch(ctx, member.id, readings, body.deleted);
   if (stale.length) await eraseReadings(db, member.id, stale);
   const removed = stale.filter(reading => !reading.deleted);
@@ -137,6 +137,6 @@ export async function deleteReading(ctx, member, reading) {
 
 /** Looks at the signals and the risk again, after something other than a reading has changed. */
 export async function reconsider(ctx, _changed, member) {
-  await lockHealth(ctx.db, member.id);
+  lockHealth(ctx, member.id);
   await revise(ctx, member, {});
 }

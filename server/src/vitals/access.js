@@ -19,6 +19,6 @@ export async function ownRecord(ctx, find, { writing = false } = {}) {
   const { memberId } = record;
   const { member } = await authorize({ ...ctx, params: { memberId } }, ofMember(), writing);
   if (!writing) return { record, member };
-  await lockHealth(db, memberId);
+  lockHealth(ctx, memberId);
   return { record: await findAmong([memberId]), member };
 }

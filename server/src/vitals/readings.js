@@ -1,13 +1,13 @@
 import { timedId, timeOfId } from '@rafiq/rules/vitals/ids';
 import { baseUnit, VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
 import { sql } from 'kysely';
-import { anyOf, lock } from '../core/db/sql.js';
+import { anyOf, floats, locking } from '../core/db/sql.js';
 
 // A reading is what was measured and when: that is its key, so a repeat is never stored twice. Only
 // an id that the phone sent is stored and indexed. The others are worked out from the key.
 
 /** Makes the writes to one member's health record take turns. Take it before any of their rows. */
-export const lockHealth = (db, memberId) => lock(db, `health ${memberId}`);
+export const lockHealth = ({ send }, memberId) => send(locking(`health ${memberId}`));
 
 export const keyOf = ({ kind, at, value, value2, resting }) =>
   `${kind} ${at} ${value} ${value2} ${resting}`;
@@ -104,7 +104,7 @@ export async function latestReadings(db, memberId) {
   return Object.fromEntries(rows.map(row => [row.kind, presentReading(row)]));
 }
 
-// Every value is a number, a boolean or one of our own words, so none needs quoting.
+// Every value is a boolean or one of our own words, so none needs quoting.
 const column = (readings, pick) => `{${readings.map(pick).join()}}`;
 
 // `unnest` pads a shorter array with nulls.
@@ -113,9 +113,9 @@ const optionalColumn = (readings, name) =>
 
 const keyColumns = readings => sql`
   ${column(readings, ({ kind }) => kind)}::vital[],
-  ${column(readings, ({ at }) => at)}::bigint[],
-  ${column(readings, ({ value }) => value)}::float8[],
-  ${column(readings, ({ value2 }) => value2 ?? 0)}::float8[],
+  ${floats(readings.map(({ at }) => at))},
+  ${floats(readings.map(({ value }) => value))},
+  ${floats(readings.map(({ value2 }) => value2 ?? 0))},
   ${column(readings, ({ resting }) => (resting ? 't' : 'f'))}::boolean[]
 `;
 
@@ -127,7 +127,7 @@ export async function insertReadings(db, memberId, readings) {
     with added as (
       insert into readings
         (member_id, kind, taken_at, value, value2, resting, manual, entered_unit, id, external_id)
-      select ${memberId}, kind, to_timestamp(at / 1000::float8), value, value2, resting, manual,
+      select ${memberId}, kind, to_timestamp(at / 1000), value, value2, resting, manual,
         unit, id, external_id
       from unnest(
         ${keyColumns(readings)},
@@ -152,7 +152,7 @@ export async function insertReadings(db, memberId, readings) {
 
 const isAmong = readings => sql`
   (kind, taken_at, value, value2, resting) in (
-    select kind, to_timestamp(at / 1000::float8), value, value2, resting
+    select kind, to_timestamp(at / 1000), value, value2, resting
     from unnest(${keyColumns(readings)}) as r (kind, at, value, value2, resting)
   )
 `;

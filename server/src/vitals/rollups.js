@@ -73,8 +73,8 @@ export const addingToRollups = ({ config }, memberId, readings) =>
       min2 = least(old.min2, excluded.min2), max2 = greatest(old.max2, excluded.max2)
   `;
 
-/** Empties a vital's rollups on some days, to be filled again by `addingToRollups`. */
-export function clearRollups(db, memberId, kind, days) {
+/** The statement that empties a vital's rollups on some days, to be filled again by `addingToRollups`. */
+export function clearingRollups(db, memberId, kind, days) {
   const perDay = DAILY / FINE;
   const fine = days.flatMap(day => Array.from({ length: perDay }, (_, i) => day * perDay + i));
   return db
@@ -83,6 +83,5 @@ export function clearRollups(db, memberId, kind, days) {
     .where(anyOf('series', kind === 'hr' ? [kind, RESTING] : [kind]))
     .where(anyOf('minutes', [DAILY, FINE]))
     .where(anyOf('bucket', [...days, ...fine]))
-    .where(sql`bucket * minutes / ${DAILY}::integer = any(${days})`)
-    .execute();
+    .where(sql`bucket * minutes / ${DAILY}::integer = any(${days})`);
 }

@@ -1,14 +1,35 @@
 import { sql } from 'kysely';
 
+/** Runs fixed SQL with `$1`, `$2`… It is for the busiest paths, where building a query shows. */
+export const query = (db, text, parameters) => db.executeQuery({ sql: text, parameters });
+
 /** A value for a jsonb column. Unwrapped, pg would send an array as a PostgreSQL array. */
 export const json = value => JSON.stringify(value);
 
 /** `column = any(values)`: one statement however many values there are. */
 export const anyOf = (column, values) => sql`${sql.ref(column)} = any(${values})`;
 
-/** Makes other transactions that take the same key wait until this one ends. */
-export const lock = (db, key) =>
-  sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+const FLOAT8 = 701;
+
+/** A `float8[]` in PostgreSQL's binary form, which spares both sides turning numbers into text. */
+export function floats(values) {
+  const header = [1, 0, FLOAT8, values.length, 1];
+  const bytes = new DataView(new ArrayBuffer(20 + 12 * values.length));
+  header.forEach((word, index) => bytes.setInt32(4 * index, word));
+  values.forEach((value, index) => {
+    bytes.setInt32(20 + 12 * index, 8);
+    bytes.setFloat64(24 + 12 * index, value);
+  });
+  return sql`${bytes}::float8[]`;
+}
+
+/** The statement that makes other transactions which take the same key wait until this one ends. */
+export const locking = key => ({
+  sql: 'select pg_advisory_xact_lock(hashtextextended($1, 0))',
+  parameters: [key],
+});
+
+export const lock = (db, key) => db.executeQuery(locking(key));
 
 /** A migration's `up` from a script of statements. */
 export const script = text => db => sql.raw(`do $script$ begin ${text} end $script$`).execute(db);

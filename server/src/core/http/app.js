@@ -39,6 +39,12 @@ export async function mountApi(app, services) {
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('actor');
+  app.decorateRequest('text');
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
+    request.text = text;
+    parseJson(request, text, done);
+  });
   app.addHook('onRequest', (request, reply, done) => {
     // The app sets its countdowns by this, so a phone with a wrong clock still shows true ones.
     reply.header('server-time', services.clock.now().getTime()).headers(HEADERS);

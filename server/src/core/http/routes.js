@@ -41,7 +41,12 @@ async function answer(services, operation, request, reply) {
     uploads,
     request,
   });
-  const result = await perform(operation, ctx, { query: request.query, body, key });
+  const result = await perform(operation, ctx, {
+    query: request.query,
+    body,
+    key,
+    text: request.text,
+  });
   reply.code(operation.status ?? 200);
   if (!(result instanceof Download)) return result ?? {};
   reply.type(result.type).header('content-disposition', `inline; filename="${result.name}"`);

@@ -43,7 +43,7 @@ export async function startRafiq(env, command) {
     });
     exited.then(() => reject(new Error(output)));
   });
-  return { url, stop };
+  return { url, stop, pid: child.pid };
 }
 
 /** Gives `{ status, body }`. A payload is JSON, a FormData or CSV text. */
