@@ -42,14 +42,11 @@ export function withReading(facts, rule, { reading, before }, age) {
 /** Whether a reading inside an alert's episode must be told afresh. */
 function needsNewAlert(alert, rule, { reading, severity }) {
   if (rank(severity) > rank(alert.severity)) return true;
-  if (severity !== 'urgent' || alert.acknowledgedAt == null || reading.at <= alert.lastAt) {
-    return false;
-  }
-  return (
-    reading.source === 'manual' ||
-    reading.at - alert.acknowledgedAt >= SENSOR_PAUSE ||
-    rule.danger(reading) > rule.danger(alert.facts)
-  );
+  if (severity !== 'urgent' || alert.acknowledgedAt == null) return false;
+  if (rule.danger(reading) > rule.danger(alert.facts)) return true;
+  return reading.source === 'manual'
+    ? reading.at > Math.min(alert.lastAt, alert.acknowledgedAt)
+    : reading.at - alert.acknowledgedAt >= SENSOR_PAUSE;
 }
 
 /** The alerts of one rule while a batch is reviewed. */

@@ -46,6 +46,14 @@ test('after acknowledgement a danger is told again: a sensor’s after 15 minute
   assert.equal(count(sensed('glucose', 2.7, 10)), 2);
 });
 
+test('a later sensor reading hides neither a finger-prick after acknowledgement nor a worse low', () => {
+  const alerts = acknowledged(review([sensed('glucose', 2.8, 20), sensed('glucose', 3.2, 5)]), 15);
+  const count = reading => review([reading], alerts).length;
+  assert.equal(count(taken('glucose', 2.9, 10)), 2);
+  assert.equal(count(sensed('glucose', 2.1, 18)), 2);
+  assert.equal(count(taken('glucose', 2.9, 18)), 1);
+});
+
 test('late dangers make one alert per kind over a sync’s pages, and never escalate', () => {
   const page = days =>
     days.flatMap(day => [taken('spo2', 85, day * A_DAY), taken('spo2', 97, day * A_DAY - 5)]);
