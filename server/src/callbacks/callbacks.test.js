@@ -275,3 +275,16 @@ test(
     ]);
   },
 );
+
+test('an outcome sent with a status is never ignored', async () => {
+  setClock('02T10:00');
+  const { id } = await book(await server.family());
+  const set = async (status, outcome) =>
+    (await staff.request('POST', `/staff/callbacks/${id}/status`, { status, outcome })).body;
+  assert.ok((await set('called', 'unreachable')).error.fields.outcome);
+  const unanswered = await set('open', 'unreachable');
+  assert.deepEqual([unanswered.status, unanswered.attempts], ['open', 1]);
+  await set('called');
+  assert.equal((await set('closed', 'unreachable')).error.code, 'callbackReached');
+  assert.equal((await set('closed', 'cancelled')).outcome, 'cancelled');
+});

@@ -1,7 +1,7 @@
 import { MAX_ATTEMPTS } from '@rafiq/rules/callbacks/state';
 import { sql } from 'kysely';
 import { anyOf } from '../core/db/sql.js';
-import { conflict, notFound } from '../core/errors.js';
+import { badField, conflict, notFound } from '../core/errors.js';
 import { announce, change, NOT_HELD, notifyAbout, update } from './records.js';
 import { bookRetry, minutesAfter } from './schedule.js';
 import { closeCallback } from './service.js';
@@ -93,15 +93,27 @@ export async function logAttempt(ctx, callback, { result }) {
   return change(ctx, callback, { ...call, ...retry }, 'noAnswer', { windowStart, windowEnd });
 }
 
-/** `open` gives a request back to the queue, `called` says that the member was reached. */
-export async function setStatus(ctx, callback, { status, outcome = 'resolved' }) {
+/** The only outcome that can go with a status other than `closed`. */
+const FITTING_OUTCOME = { open: 'unreachable', called: 'resolved' };
+
+/**
+ * `open` gives a request back to the queue, and with `unreachable` logs an unanswered call.
+ * `called` says that the member was reached.
+ */
+export async function setStatus(ctx, callback, { status, outcome: given }) {
+  const fitting = FITTING_OUTCOME[status];
+  if (given && fitting && given !== fitting) {
+    throw badField('outcome', 'notAChoice', { choices: fitting });
+  }
+  const outcome = given ?? 'resolved';
   if (status === 'open') {
+    if (given) return logAttempt(ctx, callback, { result: 'no_answer' });
     requireOpen(callback);
     return callback.heldBy ? release(ctx, callback) : callback;
   }
   if (status === callback.status && (callback.outcome ?? outcome) === outcome) return callback;
   if (callback.status === 'closed') throw conflict('callbackNotOpen');
   if (status === 'called') return markReached(ctx, callback);
-  if (callback.status === 'called' && outcome !== 'resolved') throw conflict('callbackReached');
+  if (callback.status === 'called' && outcome === 'unreachable') throw conflict('callbackReached');
   return closeAs(ctx, callback, outcome);
 }

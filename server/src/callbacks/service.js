@@ -43,6 +43,7 @@ const openRequest = ({ db }, { userId, topic, recordId, aboutId }) =>
     .$if(!recordId && teamOf(topic) === 'care', select =>
       select.where('aboutId', 'is not distinct from', aboutId),
     )
+    .forNoKeyUpdate()
     .executeTakeFirst();
 
 /** Asking again keeps the request's place, but a new number is the one to dial. */

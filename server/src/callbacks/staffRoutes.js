@@ -119,7 +119,10 @@ export default [
       status: field.oneOf(['open', 'called', 'closed']).required(),
       outcome: field
         .oneOf(['resolved', 'unreachable', 'cancelled'])
-        .description('Why it is closed; resolved if left out'),
+        .empty(null)
+        .description(
+          'Why it is closed; resolved if left out. With open, unreachable logs no answer.',
+        ),
     }),
     handler: async ctx => presentCallback(ctx, await setStatus(ctx, agentsCallback(ctx), ctx.body)),
   },

@@ -23,8 +23,8 @@ export default {
     callbackNotOpen: { en: 'This request is no longer open.', ar: 'لم يعد هذا الطلب مفتوحًا.' },
     callbackHeld: { en: 'Another agent has this request.', ar: 'هذا الطلب لدى موظف آخر.' },
     callbackReached: {
-      en: 'The member was reached, so this request can only close as resolved.',
-      ar: 'تم التحدث مع العضو، فلا يُغلق الطلب إلا بصفته منتهيًا.',
+      en: 'The member was reached, so this request cannot close as unreachable.',
+      ar: 'تم التحدث مع العضو، فلا يُغلق الطلب بسبب تعذّر الوصول إليه.',
     },
     periodBackwards: { en: 'The period ends before it starts.', ar: 'نهاية الفترة تسبق بدايتها.' },
     callbackQueueEmpty: { en: 'No call is due now.', ar: 'لا توجد اتصالات مستحقة الآن.' },
