@@ -16,6 +16,7 @@ export const DECISIONS = [...GRANTED, 'rejected'];
 
 const MOVES = [
   { kind: 'file', from: ['draft'], to: ['submitted'] },
+  { kind: 'return', from: ['paid'], to: GRANTED, when: (claim, to) => to === claim.decision },
   {
     kind: 'uphold',
     from: ['rejected', 'partially_approved', 'paid'],
@@ -27,7 +28,6 @@ const MOVES = [
   { kind: 'grant', from: UNDER_REVIEW, to: GRANTED },
   { kind: 'reject', from: UNDECIDED, to: ['rejected'] },
   { kind: 'pay', from: GRANTED, to: ['paid'] },
-  { kind: 'return', from: ['paid'], to: GRANTED, when: (claim, to) => to === claim.decision },
   {
     kind: 'correct',
     from: DECISIONS,

@@ -13,13 +13,12 @@ export const isUsedUp = lines => lines.some(line => line.usedQty) && !lines.some
 
 const listed = lines => lines.map(({ service }) => service).join(', ');
 
-function problemOf(lines, { service, approvedQty, reason }) {
+function problemOf(lines, { service, approvedQty }) {
   const line = lineNamed(lines, service);
   if (!line) return ['service', new Problem('serviceUnknown', { services: listed(lines) })];
-  if (approvedQty > line.requestedQty) {
-    return ['approvedQty', new Problem('aboveRequested', { limit: line.requestedQty })];
-  }
-  return approvedQty || reason ? undefined : ['reason', new Problem('refusalNeedsReason')];
+  return approvedQty > line.requestedQty
+    ? ['approvedQty', new Problem('aboveRequested', { limit: line.requestedQty })]
+    : undefined;
 }
 
 /** Applies a decision on every service. Gives `{ lines }`, or `{ problems }` by field. */
@@ -36,7 +35,8 @@ export function decideLines(lines, decisions) {
   if (Object.keys(problems).length) return { problems };
   return {
     lines: lines.map(line => {
-      const { approvedQty, reason = 'quantity_reduced' } = lineNamed(decisions, line.service);
+      const { approvedQty, reason: given } = lineNamed(decisions, line.service);
+      const reason = given ?? (approvedQty ? 'quantity_reduced' : 'not_accepted');
       return { ...line, approvedQty, reason: approvedQty < line.requestedQty ? reason : null };
     }),
   };

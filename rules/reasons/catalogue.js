@@ -152,6 +152,14 @@ export const REASONS = {
       ar: 'إن توفرت لديك الآن فأخبرنا لنعيد فتح الطلب.',
     },
   },
+  not_accepted: {
+    uses: BOTH,
+    text: { en: 'Our reviewer did not accept this.', ar: 'لم يوافق المراجع على هذا الطلب.' },
+    action: {
+      en: 'Ask for a callback and we will explain why.',
+      ar: 'اطلب اتصالًا لنشرح لك السبب.',
+    },
+  },
   decision_stands: {
     uses: ['appeal'],
     text: {

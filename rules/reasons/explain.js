@@ -7,7 +7,9 @@ const ASK_US = {
 };
 
 export const reasonField = () =>
-  field.text(500).description('A code from `reasons list`, or free text that the member will read');
+  field
+    .optionalText(500)
+    .description('A code from `reasons list`, or free text that the member will read');
 
 /**
  * A stored reason, which is a catalogue code or staff's own words, in both languages: read it with

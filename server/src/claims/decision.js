@@ -124,8 +124,7 @@ export async function grant(ctx, claim, request) {
   });
 }
 
-export async function reject(ctx, claim, { reason }) {
-  if (!reason) throw badField('reason', 'required');
+export async function reject(ctx, claim, { reason = 'not_accepted' }) {
   await checkSecondReviewer(ctx, claim);
   return decide(ctx, claim, {
     reason,

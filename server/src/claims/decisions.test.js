@@ -75,7 +75,6 @@ test('neither the benefit nor the rate is guessed', async () => {
   assert.equal(await faultOf('approved', { benefitId }), 'rate');
   assert.equal(await faultOf('approved', { benefitId, eligibleAmount: 19 }), 'eligibleAmount');
   assert.equal(await faultOf('partially_approved', { benefitId, rate: 12 }), 'eligibleAmount');
-  assert.equal(await faultOf('rejected'), 'reason');
 
   const publish = validFrom =>
     staff.put('/staff/exchange-rates', { currency: 'KWD', rate: '12.25', validFrom });
@@ -141,6 +140,26 @@ test('an appeal delays no payment, needs a colleague, and pays only the differen
     [400, 400],
   );
   assert.equal((await dentalUse(family)).used, 800);
+});
+
+test('a transfer can come back while an appeal is open, and the appeal stays open', async () => {
+  const family = await claimant(server);
+  const claim = await move(staff, await family.file(), 'approved', { eligibleAmount: 500 });
+  await move(staff, claim, 'paid');
+  await tryAppeal(family, claim);
+  const returned = await move(staff, claim, 'partially_approved', { reason: 'bank_fault' });
+  assert.deepEqual([returned.paidAmount, returned.appealStatus], [0, 'open']);
+  await move(staff, claim, 'paid');
+  const upheld = await move(colleague, claim, 'partially_approved', { eligibleAmount: 600 });
+  assert.deepEqual([upheld.paidAmount, upheld.approvedAmount], [400, 480]);
+});
+
+test('a refusal without a reason still tells the member what to do', async () => {
+  const family = await claimant(server);
+  const claim = await move(staff, await family.file(), 'rejected', { reason: null });
+  const { reason } = await family.claim(claim);
+  assert.equal(reason.code, 'not_accepted');
+  assert.match(reason.action, /callback/);
 });
 
 test('a declined appeal keeps the decision and shows the regulator', async () => {

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { claimant, move, newReceipt } from '../../testing/claims.js';
 import { needsSamples, samplePath, startTestServer } from '../../testing/server.js';
 import { formOf } from '../demo/client.js';
-import { familyRows, period, toCsv } from '../demo/insurer.js';
+import { benefitRows, familyRows, period, toCsv } from '../demo/insurer.js';
 
 // 00:30 on New Year's Day in Riyadh, when it is still the old year in UTC.
 const server = await startTestServer({ now: '2025-12-31T21:30:00Z' });
@@ -80,17 +80,21 @@ test('a claim needs bank details, an active policy, and an adult’s consent', a
   assert.equal(await codeOf(lapsed.tryFile()), 'noActivePolicy');
 });
 
-test('a claim from before a renewal counts against that period’s limit', async () => {
-  const family = await claimant(server);
-  const today = server.today();
-  const number = family.principal.memberNo.replace('-1', '');
-  const { policyNo, nationalId, phone, sonPhone } = family;
-  const lastYear = { today, number, policyNo, nationalId, phone, sonPhone, ...period(today, 1) };
-  await server.staff.post('/staff/imports/members', toCsv(familyRows(lastYear)));
-  const serviceDate = addDays(today, -365);
-  await move(server.staff, await family.file({ serviceDate }), 'approved');
-  assert.equal((await family.benefit('Dental treatment', `date=${serviceDate}`)).used, 800);
-  assert.equal((await family.benefit('Dental treatment')).used, 0);
+test('a claim from before a renewal counts against that period’s limit, whatever its policy number', async () => {
+  for (const suffix of ['', '-OLD']) {
+    const family = await claimant(server);
+    const today = server.today();
+    const number = family.principal.memberNo.replace('-1', '');
+    const { nationalId, phone, sonPhone } = family;
+    const policyNo = family.policyNo + suffix;
+    const lastYear = { today, number, policyNo, nationalId, phone, sonPhone, ...period(today, 1) };
+    await server.staff.post('/staff/imports/members', toCsv(familyRows(lastYear)));
+    await server.staff.post('/staff/imports/benefits', toCsv(benefitRows(policyNo)));
+    const serviceDate = addDays(today, -365);
+    await move(server.staff, await family.file({ serviceDate }), 'approved');
+    assert.equal((await family.benefit('Dental treatment', `date=${serviceDate}`)).used, 800);
+    assert.equal((await family.benefit('Dental treatment')).used, 0);
+  }
 });
 
 test('twenty simultaneous repeats make one claim, and their spare files are swept', async () => {

@@ -144,12 +144,8 @@ export async function returnPayment(ctx, claim, sent, reason) {
   return count(ctx, claim, payment, totals, { event: 'payment_returned', reason });
 }
 
-/**
- * The move from `paid` back to its decision. It needs a reason and no figures, so that an approval
- * sent late is never taken for a returned transfer and paid again.
- */
-export async function returnLatestPayment(ctx, claim, { reason, eligibleAmount, benefitId, rate }) {
-  if (!reason || (eligibleAmount ?? benefitId ?? rate) !== undefined) throw conflict('alreadyPaid');
+/** The move from `paid` back to its decision. */
+export async function returnLatestPayment(ctx, claim, { reason }) {
   const payments = await paymentsOf(ctx.db, [claim.id]);
   const latest = payments.findLast(({ status }) => status === 'paid');
   return returnPayment(ctx, claim, latest, reason);

@@ -36,7 +36,12 @@ const move = {
   ...figures,
   status: field.oneOf(STATUSES).required(),
   documents: joi.array().items(field.oneOf(DOCUMENT_CODES)).min(1).unique(),
-  paymentRef: field.text(80).description('The bank’s reference for the transfer'),
+  paymentRef: field.optionalText(80).description('The bank’s reference for the transfer'),
+  returned: joi
+    .valid(false)
+    .description(
+      'Marks an approval, so that on a paid claim it is not read as a returned transfer',
+    ),
 };
 
 /** A command that presets `preset`, and offers only the options that `keys` names. */
@@ -126,7 +131,7 @@ export default [
         move,
         'approve',
         'Approve all or part; the payout is worked out',
-        { status: 'approved' },
+        { status: 'approved', returned: false },
         Object.keys(figures),
       ),
       command(move, 'reject', 'Reject, with a reason', { status: 'rejected' }, ['reason']),

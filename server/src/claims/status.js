@@ -22,13 +22,21 @@ export function checkVersion(claim, version) {
   }
 }
 
+/** Whether a request for a paid claim's own decision is an approval, and not a returned transfer. */
+const isApproval = ({ returned, eligibleAmount, benefitId, rate }) =>
+  returned === false || (eligibleAmount ?? benefitId ?? rate) !== undefined;
+
 /**
  * Moves a claim that this write has locked, as `POST /staff/claims/:id/status` does, and gives its
  * row. `request.eligibleAmount` is in major units, and `request.rate` is decimal text.
  */
 export async function setClaimStatus(ctx, claim, request) {
   checkVersion(claim, request.version);
-  const move = moveOf(claim, request.status);
+  let move = moveOf(claim, request.status);
+  if (move === 'return' && isApproval(request)) {
+    if (claim.appealStatus !== 'open') throw conflict('alreadyPaid');
+    move = 'uphold';
+  }
   if (!move) {
     throw conflict('moveNotAllowed', {
       from: claim.status,

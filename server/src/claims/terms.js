@@ -1,14 +1,33 @@
 import { foldSearch } from '@rafiq/rules/common/input';
+import { ID_PATTERN } from '@rafiq/rules/common/schema';
 import { benefitsOf } from '../benefits/queries.js';
 import { badField } from '../core/errors.js';
 
-/** The benefit of a cover with this id or name. Its refusal lists the choices. */
+/** Those of `benefits` with the category and name of one in another of the member's policies. */
+async function namesakes(db, { memberId }, benefits, id) {
+  const other = await db
+    .selectFrom('benefits')
+    .innerJoin('covers', 'covers.policyNo', 'benefits.policyNo')
+    .select(['category', 'name'])
+    .where('benefits.id', '=', id)
+    .where('memberId', '=', memberId)
+    .executeTakeFirst();
+  return benefits.filter(
+    ({ category, name }) => category === other?.category && name === other.name,
+  );
+}
+
+/**
+ * The benefit of a cover with this id or name. This year's id also finds last year's benefit when
+ * the renewal changed the policy number. Its refusal lists the choices.
+ */
 export async function benefitNamed(db, cover, named) {
   const benefits = await benefitsOf(db, cover);
   const wanted = foldSearch(named ?? '');
-  const found = benefits.filter(({ id, name, nameAr }) =>
+  let found = benefits.filter(({ id, name, nameAr }) =>
     [id, name, nameAr].some(text => text && foldSearch(text) === wanted),
   );
+  if (!found.length && ID_PATTERN.test(named)) found = await namesakes(db, cover, benefits, named);
   if (found.length === 1) return found[0];
   const choices = found.length ? found.map(({ id }) => id) : benefits.map(({ name }) => name);
   throw badField('benefitId', named ? 'benefitUnknown' : 'benefitRequired', {

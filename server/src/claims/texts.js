@@ -86,8 +86,8 @@ export default {
       ar: 'سبق إرجاع هذه الحوالة أو إلغاؤها.',
     },
     alreadyPaid: {
-      en: 'This claim is paid. To record a returned transfer, give only its reason.',
-      ar: 'هذه المطالبة مدفوعة. لتسجيل حوالة مرتجعة أدخل سببها فقط.',
+      en: 'This claim is paid. To record a returned transfer, give its reason and no figures.',
+      ar: 'هذه المطالبة مدفوعة. لتسجيل حوالة مرتجعة أدخل سببها دون أرقام.',
     },
   },
   sms: {

@@ -39,7 +39,10 @@ export async function presentBatch({ db }, batch) {
   };
 }
 
-/** Takes the cash claims that are owed money and have a verified account, oldest first. */
+/**
+ * Takes the cash claims that are owed money and have a verified account, oldest first. A transfer
+ * returned without a reason may have been an approval sent late, so it is only paid again by hand.
+ */
 export async function createBatch(ctx, { id, size }) {
   const { db, now } = ctx;
   const claims = await db
@@ -50,6 +53,8 @@ export async function createBatch(ctx, { id, size }) {
       sql`is_open and type = 'cash' and approved_amount > paid_amount + batched_amount and exists (
         select from members m join bank_accounts k using (user_id)
         where m.id = claims.member_id and k.status = 'verified'
+      ) and not exists (
+        select from payments where claim_id = claims.id and status = 'returned' and reason is null
       )`,
     )
     .orderBy('createdAt')

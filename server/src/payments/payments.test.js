@@ -105,8 +105,18 @@ test('a batch is not exported once an account in it has changed', async () => {
 test('a late approval is never taken for a returned transfer', async () => {
   const family = await claimant(server);
   const claim = await move(staff, await approved(family), 'paid');
-  assert.equal((await tryMove(staff, claim, 'approved')).body.error.code, 'alreadyPaid');
+  const late = await tryMove(staff, claim, 'approved', { eligibleAmount: 1000 });
+  assert.equal(late.body.error.code, 'alreadyPaid');
+  await assert.rejects(server.office('claims', 'approve', claim.reference), /This claim is paid/);
   assert.equal((await move(staff, claim, 'approved', { reason: 'bank_fault' })).paidAmount, 0);
+  assert.equal((await move(staff, claim, 'paid')).paidAmount, 800);
+});
+
+test('a transfer returned without a reason is paid again only by hand', async () => {
+  const family = await claimant(server);
+  const claim = await move(staff, await approved(family), 'paid');
+  assert.equal((await move(staff, claim, 'approved')).paidAmount, 0);
+  assert.equal((await staff.request('POST', BATCHES, {})).body.error.code, 'nothingOwed');
   assert.equal((await move(staff, claim, 'paid')).paidAmount, 800);
 });
 

@@ -84,6 +84,21 @@ test('a partly granted request reaches the phone with its reasons and the member
   assert.equal((await (await server.family()).request('GET', letter)).status, 404);
 });
 
+test('a decision may name no reason, and may cover care that was already given', async () => {
+  const { principal } = await server.family();
+  const lines = PARTLY.map(({ service, approvedQty }) => ({ service, approvedQty }));
+  const past = await approve(principal, { lines, validFrom: inDays(-5), validTo: inDays(-3) });
+  assert.deepEqual(
+    [past.status, ...past.lines.map(line => line.reason)],
+    ['expired', 'quantity_reduced', 'not_accepted'],
+  );
+  assert.equal((await claimOn(past, { serviceDate: inDays(-4) })).status, 201);
+  assert.equal(
+    (await act(past, 'extend', { validTo: inDays(-1) })).body.error.code,
+    'validityPast',
+  );
+});
+
 test('each bad decision gets its own error, and decides nothing', async () => {
   const family = await server.family();
   const pending = await create(family.principal);
@@ -94,7 +109,6 @@ test('each bad decision gets its own error, and decides nothing', async () => {
       'lines.0.approvedQty',
       /more than the 10 requested/,
     ],
-    [{ lines: [physio, { ...mri, reason: ' ' }] }, 'lines.1.reason', /a reason/],
     [{ lines: [physio] }, 'lines', /Missing: Knee MRI/],
     [{ lines: [physio, mri, physio] }, 'lines', /each service once/],
     [
@@ -104,7 +118,6 @@ test('each bad decision gets its own error, and decides nothing', async () => {
     ],
     [{ lines: [{ ...physio, unitPrice: '1.234' }, mri] }, 'lines.0.unitPrice', /2 decimal places/],
     [{ validFrom: inDays(5), validTo: inDays(4) }, 'validTo', /cannot end before it starts/],
-    [{ validFrom: inDays(-5), validTo: inDays(-1) }, 'validTo', /today or later/],
     [{ validFrom: inDays(400) }, 'validFrom', /no cover in force/],
   ];
   for (const [input, name, message] of cases) {

@@ -84,7 +84,6 @@ export async function createPreApproval(ctx, request) {
 /** The last valid day, which never passes the policy's end. */
 function lastDayOf({ today, config }, cover, wanted) {
   const validTo = wanted < cover.endDate ? wanted : cover.endDate;
-  if (validTo < today) throw badField('validTo', 'validityPast');
   // One that is about to end when it is granted needs no second message to say so.
   return { validTo, reminded: validTo <= addDays(today, config.preApprovalReminderDays) };
 }
@@ -183,6 +182,7 @@ export async function extendPreApproval(ctx, preApproval, { validTo }) {
   if (cover.endDate <= preApproval.validTo)
     throw badField('validTo', 'validityAtPolicyEnd', {}, 409);
   const validity = lastDayOf(ctx, cover, validTo);
+  if (validity.validTo < ctx.today) throw badField('validTo', 'validityPast');
   const step = { event: 'extended', validTo: validity.validTo };
   return change(ctx, preApproval, { status: 'approved', ...validity }, step);
 }

@@ -25,10 +25,6 @@ export default {
       en: 'You cannot approve more than the {{limit}} requested.',
       ar: 'لا يمكن اعتماد أكثر من الكمية المطلوبة، وهي {{limit}}.',
     },
-    refusalNeedsReason: {
-      en: 'Give the member a reason for a refused service.',
-      ar: 'اذكر للعضو سبب رفض الخدمة.',
-    },
     notEnoughLeft: {
       en: 'The pre-approval has {{left}} left of {{service}}.',
       ar: 'المتبقي في الموافقة من «{{service}}» هو {{left}}.',
