@@ -15,7 +15,7 @@ const route = {
   async handler({ db, member, query, today }) {
     const covers = await coversOf(db, [member.id]);
     const cover = query.date ? coverOn(covers, query.date) : currentCover(covers, today);
-    return wholeList(cover ? await remainingCover(db, cover) : []);
+    return wholeList(cover ? await remainingCover(db, cover) : [], query);
   },
 };
 

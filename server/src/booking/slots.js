@@ -54,7 +54,7 @@ export default [
     summary: 'Each mode and service that has a free slot in the next 60 days',
     access: signedIn,
     query: listQuery({ providerId: filters.providerId }),
-    handler: async ctx => wholeList(await servicesOffered(ctx)),
+    handler: async ctx => wholeList(await servicesOffered(ctx), ctx.query),
   },
   {
     method: 'GET',

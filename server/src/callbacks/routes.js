@@ -1,6 +1,6 @@
 import { callbackSchema, moveSchema } from '@rafiq/rules/callbacks/schemas';
 import { ofMember, ofRecord, signedIn } from '../core/access.js';
-import { listQuery, page } from '../core/page.js';
+import { listQuery, page, wholeList } from '../core/page.js';
 import { presentCallback, withTimelines } from './records.js';
 import { offeredWindows } from './schedule.js';
 import { cancelCallback, moveCallback, requestCallback } from './service.js';
@@ -15,7 +15,10 @@ export default [
     summary: 'The windows that still have room, and in `soonest` the earliest promise',
     access: signedIn,
     query: listQuery(),
-    handler: async ctx => ({ ...(await offeredWindows(ctx)), nextCursor: null }),
+    async handler(ctx) {
+      const { items, soonest } = await offeredWindows(ctx);
+      return { ...wholeList(items, ctx.query), soonest };
+    },
   },
   {
     method: 'GET',

@@ -34,8 +34,8 @@ export const routes = [
     summary: 'A member’s conversations with the companion and with the care team',
     access: ofMember(),
     query: listQuery({ memberId: field.id() }),
-    handler: async ({ db, member }) =>
-      wholeList((await threadsOf(db, member.id)).map(presentThread)),
+    handler: async ({ db, member, query }) =>
+      wholeList((await threadsOf(db, member.id)).map(presentThread), query),
   },
   {
     method: 'GET',

@@ -88,6 +88,17 @@ test('pages hold every row once, and a made-up cursor is refused', async () => {
   assert.equal((await staff.request('GET', `/staff/tokens?cursor=${madeUp}`)).status, 400);
 });
 
+test('a short list comes whole or in the pages asked for, and a large limit is capped', async () => {
+  const family = await server.family();
+  for (const path of ['/members', '/cards', '/benefits', '/threads', '/callbacks/slots']) {
+    const whole = await family.get(path);
+    const first = await family.get(`${path}?limit=1`);
+    const rest = await family.get(`${path}?limit=1000&cursor=${first.nextCursor}`);
+    assert.equal(whole.nextCursor, null);
+    assert.deepEqual([...first.items, ...rest.items], whole.items.slice(0, 201));
+  }
+});
+
 test('the demo’s error switch fails members’ routes and spares its own', async () => {
   const family = await server.family();
   await server.anonymous.post('/demo/faults', { errorRate: 1 });

@@ -2,16 +2,36 @@ import { joi } from '@rafiq/rules/common/schema';
 import { sql } from 'kysely';
 import { badField } from './errors.js';
 
+export const PAGE_SIZE = 20;
+const LARGEST_PAGE = 200;
+
 /** The query schema of a list: `cursor`, `limit` and its own filters. */
 export const listQuery = (filters = {}) =>
   joi.object({
     ...filters,
     cursor: joi.string().max(600).description('The nextCursor of the page before'),
-    limit: joi.number().integer().min(1).max(200).default(20),
+    limit: joi
+      .number()
+      .integer()
+      .min(1)
+      .custom(limit => Math.min(limit, LARGEST_PAGE))
+      .description(
+        `At most ${LARGEST_PAGE} are given; ${PAGE_SIZE} if left out, or all of a short list`,
+      ),
   });
 
-/** The answer of a list that is short by nature. */
-export const wholeList = items => ({ items, nextCursor: null });
+const cursorOf = values => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+/** A list that is short by nature. It comes whole, unless the query asks for pages. */
+export function wholeList(items, { cursor, limit = items.length } = {}) {
+  const [start] = cursor ? readCursor(cursor, 1) : [0];
+  if (!Number.isInteger(start) || start < 0) throw badField('cursor', 'cursorInvalid');
+  const end = start + limit;
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? cursorOf([end]) : null,
+  };
+}
 
 function readCursor(cursor, length) {
   try {
@@ -31,7 +51,7 @@ function readCursor(cursor, length) {
  */
 export async function page(
   select,
-  { cursor, limit },
+  { cursor, limit = PAGE_SIZE },
   { by = ['createdAt', 'id'], order = 'desc', present = row => row } = {},
 ) {
   let query = by.reduce((sorted, column) => sorted.orderBy(column, order), select).limit(limit + 1);
@@ -48,6 +68,6 @@ export async function page(
   const last = rows.length > limit && by.map(column => rows[limit - 1][column.split('.').at(-1)]);
   return {
     items: rows.slice(0, limit).map(row => present(row)),
-    nextCursor: last ? Buffer.from(JSON.stringify(last)).toString('base64url') : null,
+    nextCursor: last ? cursorOf(last) : null,
   };
 }

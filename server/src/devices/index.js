@@ -26,7 +26,7 @@ const routes = [
     summary: 'The health stores connected for a member',
     access: ofMember(),
     query: listQuery({ memberId: field.id() }),
-    handler: async ({ db, member }) => wholeList(await devicesOf(db, member.id)),
+    handler: async ({ db, member, query }) => wholeList(await devicesOf(db, member.id), query),
   },
   {
     method: 'PUT',

@@ -12,7 +12,7 @@ export default [
     summary: 'The care programs that members are enrolled in, with their steps',
     access: ofMember(),
     query: byMember,
-    handler: async ({ db, memberIds }) => wholeList(await programsOf(db, memberIds)),
+    handler: async ({ db, memberIds, query }) => wholeList(await programsOf(db, memberIds), query),
   },
   {
     method: 'PUT',

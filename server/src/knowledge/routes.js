@@ -22,7 +22,7 @@ const list = {
     kind,
   }),
   handler: async ({ db, query, language }) =>
-    wholeList(await articlesIn(db, query.language ?? language, query.kind)),
+    wholeList(await articlesIn(db, query.language ?? language, query.kind), query),
 };
 
 async function publish({ db, id, now, body: { language: lang, ...article } }) {

@@ -57,7 +57,7 @@ export default [
     summary: 'What a member takes now, or the whole family',
     access: ofMember(),
     query: listQuery({ memberId: field.id() }),
-    handler: async ctx => wholeList(await medicationsOf(ctx, ctx.memberIds)),
+    handler: async ctx => wholeList(await medicationsOf(ctx, ctx.memberIds), ctx.query),
   },
   {
     method: 'POST',
@@ -104,7 +104,7 @@ export default [
     async handler(ctx) {
       const { id } = await memberNamed(ctx.db, ctx.query.memberId);
       ctx.member = { id };
-      return wholeList(await medicationsOf(ctx, [id]));
+      return wholeList(await medicationsOf(ctx, [id]), ctx.query);
     },
   },
   {

@@ -58,7 +58,7 @@ export default [
     summary: 'The user’s family, principal first',
     access: signedIn,
     query: listQuery(),
-    handler: async ctx => wholeList(await familyOf(ctx)),
+    handler: async ctx => wholeList(await familyOf(ctx), ctx.query),
   },
   {
     method: 'GET',
@@ -66,7 +66,7 @@ export default [
     summary: 'Policy periods, newest first',
     access: ofMember(),
     query: byMember,
-    handler: async ctx => wholeList(await policiesOf(ctx)),
+    handler: async ctx => wholeList(await policiesOf(ctx), ctx.query),
   },
   {
     method: 'GET',
@@ -74,7 +74,7 @@ export default [
     summary: 'Insurance cards, one per member',
     access: ofMember(),
     query: byMember,
-    handler: async ctx => wholeList(await cardsOf(ctx, ctx.memberIds)),
+    handler: async ctx => wholeList(await cardsOf(ctx, ctx.memberIds), ctx.query),
   },
   {
     method: 'GET',

@@ -58,7 +58,7 @@ const routes = [
     summary: 'The Table of Benefits of one policy period, past or present',
     access: ofRecord('covers'),
     query: listQuery(),
-    handler: async ({ db, record }) => wholeList(await remainingCover(db, record)),
+    handler: async ({ db, record, query }) => wholeList(await remainingCover(db, record), query),
   },
   {
     method: 'GET',
@@ -69,7 +69,10 @@ const routes = [
     async handler(ctx) {
       const family = ctx.actor.family.map(({ id }) => id);
       const entries = await historyOf(ctx, family, ctx.record.policyNo);
-      return wholeList(entries.map(entry => ({ policyId: ctx.record.id, ...entry })));
+      return wholeList(
+        entries.map(entry => ({ policyId: ctx.record.id, ...entry })),
+        ctx.query,
+      );
     },
   },
   {

@@ -2,6 +2,7 @@ import { check, field, joi } from '@rafiq/rules/common/schema';
 import { VITAL_KINDS } from '@rafiq/rules/vitals/kinds';
 import { sql } from 'kysely';
 import { badField } from '../core/errors.js';
+import { PAGE_SIZE } from '../core/page.js';
 import { presentReading, selectReadings } from './readings.js';
 
 const KEY = ['takenAt', 'kind', 'value', 'value2', 'resting'];
@@ -20,7 +21,7 @@ function before(cursor) {
 }
 
 /** Takes a page of each vital along the index, then the newest of those, so history is never read. */
-export async function listReadings({ db, member, query: { kind, cursor, limit } }) {
+export async function listReadings({ db, member, query: { kind, cursor, limit = PAGE_SIZE } }) {
   const newest = select =>
     KEY.reduce((sorted, name) => sorted.orderBy(name, 'desc'), select).limit(limit + 1);
   const ofKind = selectReadings(db, member.id)
