@@ -42,13 +42,19 @@ const WHOLE_ERRORS = { onError: (error, what) => console.error(what, error) };
 
 /**
  * The real server with its clock started at `now`, on an empty database or, if `seeded`, the demo's.
- * Close it in `after`.
+ * With `folder`, it keeps its data there. Close it in `after`.
  */
-export async function startTestServer({ now = START, env, seeded, overrides = WHOLE_ERRORS } = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'rafiq-'));
+export async function startTestServer({
+  now = START,
+  env,
+  seeded,
+  folder,
+  overrides = WHOLE_ERRORS,
+} = {}) {
+  const dataDir = folder ?? (await mkdtemp(join(tmpdir(), 'rafiq-')));
   const server = await createServer({
     mode: 'demo',
-    inMemory: TEST_DATABASE_URL ? true : { loadDataDir: await emptyCluster() },
+    inMemory: !folder && (Boolean(TEST_DATABASE_URL) || { loadDataDir: await emptyCluster() }),
     env: {
       PORT: '0',
       RATE_LIMIT_USER: '1000000',
@@ -132,7 +138,7 @@ export async function startTestServer({ now = START, env, seeded, overrides = WH
     async close() {
       for (const socket of sockets) socket.close();
       await server.close();
-      await rm(dataDir, { recursive: true });
+      if (!folder) await rm(dataDir, { recursive: true });
     },
   };
 }
