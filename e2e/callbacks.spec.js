@@ -17,7 +17,7 @@ for (const language of LANGUAGES) {
     });
     await app.signIn(family, language);
     await app.open(`pre-approvals/${preApproval.id}`);
-    await app.tap(say('Call me about this', 'اتصلوا بي بخصوصه'));
+    await app.tap(say('Request a callback', 'اطلب اتصالًا'));
     await app.tap(say('Choose a time', 'اختر وقتًا'));
     await app.choose(say('Time', 'الوقت'), say('14:00–14:30', '14:00 إلى 14:30'));
     await app.fill(say('Phone number', 'رقم الهاتف'), '05012');
@@ -72,7 +72,7 @@ test.describe('on a phone in London', () => {
 
     await server.advance(125);
     await app.online();
-    await app.tap('My cover ·');
+    await app.tap('My cover');
     await app.see('so we booked the next free one');
     await app.see('Today, 09:30–10:00');
 

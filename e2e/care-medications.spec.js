@@ -81,7 +81,7 @@ test('offline, a dependent’s medications open, and changes move the reminders 
   await app.tap('Edit Budesonide');
   await app.pick('Dose 1', '09:00');
   await app.tap('Save');
-  await app.tap('Add a medicine');
+  await app.tap('Add a medication');
   await app.fill('Name', 'Vitamin D');
   await app.fill('Dose', '1 drop');
   await app.pick('Dose 1', '13:30');
@@ -99,7 +99,7 @@ test('offline, a dependent’s medications open, and changes move the reminders 
       { name: 'Vitamin D', taken: [{ time: '13:30' }] },
     ]);
   await app.tap('Edit Vitamin D');
-  await app.tap('Remove this medicine');
+  await app.tap('Remove this medication');
   await app.tap('Delete');
   await remindsAt(app, ['09:00']);
   await app.open(`dependents/${family.child.id}`);

@@ -119,7 +119,7 @@ test('the urgent doctor: a live place, failure after 15 minutes, a retry, and a 
   await ahead.post(`/urgent-sessions/${id}/end`);
   await app.see('You are next');
   await server.advance(15);
-  await app.tap('Ask for a callback');
+  await app.tap('Request a callback');
   await app.field('Phone number').waitFor();
   await app.tap('Back');
   await app.tap('Try again');

@@ -92,7 +92,7 @@ test('a full-screen card raises the brightness and gives it back', async ({ app,
   await app.signIn(await server.family());
   await app.tap('Cards');
   await app.tap('Show full screen: Lina');
-  await app.see('Show this at the desk');
+  await app.see('Show at the desk');
   await app.tap('Back');
   await expect
     .poll(async () => (await app.events('brightness')).map(({ level }) => level))

@@ -12,6 +12,7 @@ test('a task is ticked on Home offline, and guidance is acknowledged', async ({ 
   const task = app.page.getByRole('checkbox', { name: 'Record your fasting glucose' }).last();
   await task.click();
   await expect(task).toBeChecked();
+  await expect(task).toContainText('Not sent yet');
   await app.online();
   await expect.poll(async () => (await family.get('/home')).tasks[0].done).toBe(true);
 

@@ -1,4 +1,5 @@
 import commonTexts from '@rafiq/rules/common/texts';
+import recordTexts from './components/records/texts';
 import { loadTexts } from './i18n';
 import { contributions, register } from './registry';
 import assistant from './screens/assistant';
@@ -63,5 +64,5 @@ register([
   shell,
 ]);
 
-export const texts = [commonTexts, ...contributions('texts')];
+export const texts = [commonTexts, recordTexts, ...contributions('texts')];
 loadTexts(texts);

@@ -1,5 +1,6 @@
 import { formatDate } from '@rafiq/rules/common/dates';
 import { formatMoney } from '@rafiq/rules/common/money';
+import { leftToRight } from '@rafiq/rules/common/input';
 import { localized } from '@rafiq/rules/common/translations';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,8 @@ function writersFor(t, language) {
     money: (amount, currency) => formatMoney(amount, currency, language),
     /** `record.nameAr` in Arabic where there is one, else `record.name`. */
     local: (record, field = 'name') => localized(record, field, language),
+    list: items => items.join(language === 'ar' ? '، ' : ', '),
+    percent: number => leftToRight(`${number}%`),
     ago: instant => relative('time.ago', now() - new Date(instant)),
     within: instant => relative('time.in', new Date(instant) - now()),
   };

@@ -2,23 +2,20 @@ import { useFamily } from '../../hooks/useFamily';
 import { useText } from '../../hooks/useText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+import { useEmergencyCall } from '../records/useEmergencyCall';
 
 const EmergencyNotice = ({ onLink }) => {
   const { t } = useText();
+  const call = useEmergencyCall();
   const number = useFamily().insurer.emergencyNumber;
   return (
     <Notice
       tone="error"
       title={t('chat.emergency')}
       message={t('chat.emergencyHint', { number })}
-      action={{ title: t('chat.urgent'), onPress: () => onLink('rafiq://urgent') }}
+      action={{ title: t('urgent.title'), onPress: () => onLink('rafiq://urgent') }}
     >
-      <Button
-        kind="danger"
-        icon="phone"
-        title={t('chat.dial', { number })}
-        onPress={() => onLink(`tel:${number}`)}
-      />
+      <Button kind="danger" {...call} />
     </Notice>
   );
 };

@@ -10,8 +10,6 @@ export default {
       en: 'If this is an emergency, call {{number}} now.',
       ar: 'إن كانت الحالة طارئة فاتصل بالرقم {{number}} الآن.',
     },
-    dial: { en: 'Call {{number}}', ar: 'اتصل بالرقم {{number}}' },
-    urgent: { en: 'Urgent doctor', ar: 'طبيب الحالات العاجلة' },
   },
   writes: { message: { en: 'Chat message', ar: 'رسالة محادثة' } },
 };

@@ -1,7 +1,9 @@
 import Thread from '../../components/chat/Thread';
 import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
+import Headline from '../../components/records/Headline';
 import { useText } from '../../hooks/useText';
 
 const EXAMPLES = ['cover', 'claim', 'approval'];
@@ -10,7 +12,12 @@ const CompanionThread = ({ onLink }) => {
   const { t } = useText();
   const intro = send => (
     <Stack gap="sm">
-      <Text color="label">{t('assistant.welcome')}</Text>
+      <Card>
+        <Headline icon="creation" tone="underway">
+          <Text variant="row">{t('assistant.hello')}</Text>
+        </Headline>
+        <Text color="label">{t('assistant.welcome')}</Text>
+      </Card>
       {EXAMPLES.map(name => t(`assistant.examples.${name}`)).map(question => (
         <Button
           key={question}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useApiList } from '../../../api/queries';
-import IconButton from '../../../components/common/IconButton';
+import Button from '../../../components/common/Button';
 import ListScreen from '../../../components/common/ListScreen';
 import ReadOnlyNotice from '../../../components/common/ReadOnlyNotice';
 import Segmented from '../../../components/common/Segmented';
@@ -21,7 +21,11 @@ const AppointmentsScreen = () => {
     <ListScreen
       title={t('appointments.title')}
       switcher
-      actions={<IconButton icon="plus" label={t('booking.title')} onPress={book} />}
+      footer={
+        !member.readOnly && (
+          <Button kind="booking" icon="calendar-plus" title={t('booking.title')} onPress={book} />
+        )
+      }
       query={query}
       header={
         <>
@@ -43,7 +47,7 @@ const AppointmentsScreen = () => {
       empty={{
         icon: 'calendar-blank-outline',
         title: t(`appointments.none.${when}`),
-        action: { title: t('booking.title'), onPress: book },
+        hint: t('appointments.noneHint'),
       }}
     />
   );

@@ -11,12 +11,8 @@ import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import BookingForm from './components/BookingForm';
 
-/** A form that has begun stays, even if the last free slot goes meanwhile. */
-const FormOrNothing = props => {
+const NothingFree = () => {
   const { t } = useText();
-  const [begun, setBegun] = useState(false);
-  if (!begun && props.offered.length) setBegun(true);
-  if (begun) return <BookingForm {...props} />;
   const action = { title: t('providers.title'), onPress: () => openLink('rafiq://providers') };
   return (
     <Empty
@@ -28,34 +24,38 @@ const FormOrNothing = props => {
   );
 };
 
-const BookScreen = ({ route: { params } }) => {
+const Book = ({ providerId }) => {
   const { t, local } = useText();
   const { member } = useFamily();
   const online = useOnline();
-  const providerId = params?.providerId;
   const provider = useApi(`/providers/${providerId}`, {}, { enabled: Boolean(providerId) }).data;
   const query = useApi('/slots/services', { providerId }, { keep: false });
+  const offered = query.data?.items ?? [];
+  // A form that has begun stays, even if the last free slot goes meanwhile.
+  const [begun, setBegun] = useState(false);
+  if (!begun && offered.length) setBegun(true);
 
+  if (begun) {
+    return (
+      <BookingForm member={member} offered={offered} fixedProviderId={providerId}>
+        <ReadOnlyNotice member={member} />
+        {provider && <Notice tone="primary" icon="hospital-building" title={local(provider)} />}
+      </BookingForm>
+    );
+  }
   return (
     <Screen title={t('booking.title')} switcher>
-      <ReadOnlyNotice member={member} />
-      {provider && <Notice tone="primary" icon="hospital-building" title={local(provider)} />}
       {online || query.data ? (
-        <Loaded query={query}>
-          {({ items }) => (
-            <FormOrNothing
-              key={providerId}
-              member={member}
-              offered={items}
-              fixedProviderId={providerId}
-            />
-          )}
-        </Loaded>
+        <Loaded query={query}>{() => <NothingFree />}</Loaded>
       ) : (
         <Empty icon="cloud-off-outline" tone="neutral" title={t('errors.needsConnection')} />
       )}
     </Screen>
   );
 };
+
+const BookScreen = ({ route: { params } }) => (
+  <Book key={params?.providerId} providerId={params?.providerId} />
+);
 
 export default BookScreen;

@@ -35,6 +35,10 @@ export default {
       upcoming: { en: 'No upcoming appointments', ar: 'لا توجد مواعيد قادمة' },
       past: { en: 'No past appointments', ar: 'لا توجد مواعيد سابقة' },
     },
+    noneHint: {
+      en: 'Visits in person, by video or at home appear here.',
+      ar: 'تظهر هنا مواعيدك في العيادة أو بالفيديو أو في المنزل.',
+    },
     status: {
       booked: { en: 'Booked', ar: 'محجوز' },
       completed: { en: 'Completed', ar: 'مكتمل' },

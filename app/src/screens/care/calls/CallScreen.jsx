@@ -3,7 +3,6 @@ import { sendNow } from '../../../api/client';
 import PermissionNotice from '../../../components/common/PermissionNotice';
 import Screen from '../../../components/common/Screen';
 import { useText } from '../../../hooks/useText';
-import { openLink } from '../../../navigation/links';
 import { askPermission } from '../../../services/permissions';
 import WebPage from '../../../services/WebPage';
 import { colors } from '../../../styles/tokens';
@@ -15,7 +14,7 @@ import { useSessionUrl } from './useSessionUrl';
 const ignore = () => {};
 
 /**
- * The call of the record at `path`. `callback` is the query of the callback form to offer if it
+ * The call of the record at `path`. `callback` is what the callback offered is about, if it
  * fails. An `urgent` call ends its session on hanging up.
  */
 const CallScreen = ({ navigation, route: { params } }) => {
@@ -61,7 +60,7 @@ const CallScreen = ({ navigation, route: { params } }) => {
           title={t('call.failed')}
           message={error?.message}
           onRetry={retry}
-          onCallback={() => openLink(`rafiq://callbacks/new?${callback}`, { replace: true })}
+          about={{ ...callback, replace: true }}
         >
           {session?.microphone === false && (
             <PermissionNotice message={t('call.microphoneDenied')} />

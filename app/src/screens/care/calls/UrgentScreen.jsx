@@ -10,14 +10,13 @@ import Screen from '../../../components/common/Screen';
 import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { openLink } from '../../../navigation/links';
 import { confirm } from '../../../services/confirm';
 import CallFailed from './components/CallFailed';
 import EmergencyButton from './components/EmergencyButton';
 import Stage from './components/Stage';
 import UrgentForm from './components/UrgentForm';
 
-const callbackOf = ({ id, memberId }) => `topic=urgent_call&recordId=${id}&memberId=${memberId}`;
+const callbackOf = ({ id, memberId }) => ({ topic: 'urgent_call', recordId: id, memberId });
 
 async function change(path, body) {
   await sendNow(path, body);
@@ -98,7 +97,7 @@ const UrgentScreen = ({ navigation, route: { params } }) => {
               alertId: session.alertId ?? undefined,
             })
           }
-          onCallback={() => openLink(`rafiq://callbacks/new?${callbackOf(session)}`)}
+          about={callbackOf(session)}
         />
       )}
       {!justFailed && !(session && isLive(session)) && (

@@ -3,7 +3,6 @@ export default {
     title: { en: 'Video call', ar: 'مكالمة فيديو' },
     connecting: { en: 'Connecting…', ar: 'جارٍ الاتصال…' },
     failed: { en: 'The call could not be connected', ar: 'تعذّر إجراء المكالمة' },
-    callback: { en: 'Ask for a callback', ar: 'اطلب أن نتصل بك' },
     microphoneDenied: {
       en: 'The doctor cannot hear you while the microphone is off for Rafiq.',
       ar: 'لن يسمعك الطبيب ما دام الميكروفون غير مفعّل لرفيق.',
@@ -14,7 +13,7 @@ export default {
     },
   },
   urgent: {
-    title: { en: 'Urgent doctor', ar: 'طبيب عاجل' },
+    title: { en: 'Urgent doctor', ar: 'طبيب الحالات العاجلة' },
     ask: { en: 'Need a doctor now?', ar: 'تحتاج إلى طبيب الآن؟' },
     hint: {
       en: 'Talk by video to the next free doctor, with no appointment.',
@@ -27,7 +26,6 @@ export default {
       ar: 'وصلني تنبيه عاجل بشأن إحدى القراءات.',
     },
     start: { en: 'Call a doctor', ar: 'اتصل بطبيب' },
-    emergency: { en: 'Emergency: call {{number}}', ar: 'للطوارئ اتصل بـ {{number}}' },
     emergencyHint: {
       en: 'With chest pain, trouble breathing, sudden weakness or heavy bleeding, do not wait: call emergency services.',
       ar: 'عند ألم الصدر أو صعوبة التنفس أو الضعف المفاجئ أو النزيف الشديد لا تنتظر: اتصل بالإسعاف.',
@@ -36,7 +34,7 @@ export default {
     place: { en: 'You are number {{place}} in the queue', ar: 'ترتيبك في الانتظار {{place}}' },
     waiting: {
       en: 'Keep this screen open and the call will start by itself. If no doctor is free in {{minutes}} minutes, we will offer a callback.',
-      ar: 'أبقِ هذه الشاشة مفتوحة وستبدأ المكالمة تلقائيًا. إن لم يتوفر طبيب خلال {{minutes}} دقيقة فسنعرض عليك معاودة الاتصال.',
+      ar: 'أبقِ هذه الشاشة مفتوحة وستبدأ المكالمة تلقائيًا. إن لم يتوفر طبيب خلال {{minutes}} دقيقة فسنعرض عليك طلب اتصال.',
     },
     leave: { en: 'Leave the queue', ar: 'مغادرة الانتظار' },
     leaveAsk: { en: 'Leave the queue?', ar: 'هل تريد مغادرة الانتظار؟' },

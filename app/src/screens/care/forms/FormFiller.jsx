@@ -2,6 +2,7 @@ import { submissionSchema } from '@rafiq/rules/forms/schemas';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import Button from '../../../components/common/Button';
+import Screen from '../../../components/common/Screen';
 import SubmitButton from '../../../components/form/SubmitButton';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
@@ -33,7 +34,8 @@ function useNewerDraft({ control, reset }, answers) {
   }, [version]);
 }
 
-const FormFiller = ({ assigned, answers, unsent, scrollRef, onSending }) => {
+const FormFiller = ({ assigned, answers, unsent, header, onSending, children }) => {
+  const scrollRef = useRef();
   const { t } = useText();
   const { fields } = assigned;
   const start = Object.fromEntries(fields.map(({ key }) => [key, answers[key] ?? '']));
@@ -61,8 +63,16 @@ const FormFiller = ({ assigned, answers, unsent, scrollRef, onSending }) => {
     toast.outcome(outcome, t('forms.submitted'));
   }
 
-  return (
+  const footer = (
     <>
+      <SubmitButton form={form} title={t('forms.submit')} onSubmit={send} />
+      <Button small kind="plain" title={t('forms.saveDraft')} onPress={saveDraft} />
+    </>
+  );
+
+  return (
+    <Screen {...header} scrollRef={scrollRef} footer={footer}>
+      {children}
       {fields.map(question => (
         <Question
           key={question.key}
@@ -71,9 +81,7 @@ const FormFiller = ({ assigned, answers, unsent, scrollRef, onSending }) => {
           onLayout={placeOf(question.key)}
         />
       ))}
-      <SubmitButton form={form} title={t('forms.submit')} onSubmit={send} />
-      <Button kind="tinted" title={t('forms.saveDraft')} onPress={saveDraft} />
-    </>
+    </Screen>
   );
 };
 

@@ -1,6 +1,6 @@
 import { isCalendarDate } from '@rafiq/rules/common/calendar';
 import { isAnswered } from '@rafiq/rules/forms/schemas';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useApi } from '../../../api/queries';
 import Card from '../../../components/common/Card';
 import Notice from '../../../components/common/Notice';
@@ -35,13 +35,20 @@ const Answers = ({ fields, answers }) => {
   );
 };
 
-const Content = ({ form, member, scrollRef }) => {
+const Content = ({ query }) => {
+  const form = query.data;
+  const member = useFamily().memberOf(form.memberId);
   const { t, date, local } = useText();
   const { answers, final, unsent } = useFormProgress(form);
   // The filler stays while its submission is awaited, so that a refusal finds what was typed.
   const [sending, setSending] = useState(false);
   const filling = !member?.readOnly && (sending || !final);
-  return (
+  const header = {
+    title: local(form, 'title'),
+    subtitle: member && local(member, 'fullName'),
+    query,
+  };
+  const intro = (
     <>
       {form.submittedAt ? (
         <Notice tone="success" message={t('forms.sentOn', { date: date(form.submittedAt) })} />
@@ -50,34 +57,33 @@ const Content = ({ form, member, scrollRef }) => {
       )}
       {unsent && !sending && (final || unsent.refusal) && <UnsentCard write={unsent} />}
       {Boolean(local(form, 'description')) && <Text>{local(form, 'description')}</Text>}
-      {filling ? (
-        <FormFiller
-          assigned={form}
-          answers={answers}
-          unsent={unsent}
-          scrollRef={scrollRef}
-          onSending={setSending}
-        />
-      ) : (
-        <Answers fields={form.fields} answers={answers} />
-      )}
     </>
+  );
+  return filling ? (
+    <FormFiller
+      assigned={form}
+      answers={answers}
+      unsent={unsent}
+      header={header}
+      onSending={setSending}
+    >
+      {intro}
+    </FormFiller>
+  ) : (
+    <Screen {...header}>
+      {intro}
+      <Answers fields={form.fields} answers={answers} />
+    </Screen>
   );
 };
 
 const FormScreen = ({ route: { params } }) => {
-  const { t, local } = useText();
+  const { t } = useText();
   const query = useApi(`/forms/${params.id}`);
-  const member = useFamily().memberOf(query.data?.memberId);
-  const scrollRef = useRef();
+  if (query.data && query.error?.status !== 404) return <Content key={params.id} query={query} />;
   return (
-    <Screen
-      title={query.data ? local(query.data, 'title') : t('forms.one')}
-      subtitle={member && local(member, 'fullName')}
-      query={query}
-      scrollRef={scrollRef}
-    >
-      {form => <Content key={form.id} form={form} member={member} scrollRef={scrollRef} />}
+    <Screen title={t('forms.one')} query={query}>
+      {() => null}
     </Screen>
   );
 };

@@ -5,6 +5,8 @@ import ListScreen from '../../../components/common/ListScreen';
 import Pill from '../../../components/common/Pill';
 import ProgressTrack from '../../../components/common/ProgressTrack';
 import Text from '../../../components/common/Text';
+import Headline from '../../../components/records/Headline';
+import NotSent from '../../../components/records/NotSent';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
@@ -24,20 +26,19 @@ const FormCard = ({ form }) => {
   const tone = waiting ? 'waiting' : TONES[stage];
   const overdue = form.dueDate < today;
   return (
-    <Card
-      strip={tone}
-      title={local(form, 'title')}
-      trailing={<Pill tone={tone} label={t(waiting ? 'unsent.notSent' : `forms.stage.${stage}`)} />}
-      onPress={() => openLink(`rafiq://forms/${form.id}`)}
-    >
-      {form.submittedAt && (
-        <Text variant="small">{t('forms.sentOn', { date: date(form.submittedAt) })}</Text>
-      )}
-      {!final && form.dueDate && (
-        <Text variant="small" color={overdue ? 'refused' : 'label'}>
-          {t(overdue ? 'forms.overdue' : 'forms.due', { date: date(form.dueDate) })}
-        </Text>
-      )}
+    <Card strip={tone} onPress={() => openLink(`rafiq://forms/${form.id}`)}>
+      <Headline icon="clipboard-text-outline" tone={tone}>
+        <Text variant="row">{local(form, 'title')}</Text>
+        {form.submittedAt && (
+          <Text variant="small">{t('forms.sentOn', { date: date(form.submittedAt) })}</Text>
+        )}
+        {!final && form.dueDate && (
+          <Text variant="small" color={overdue ? 'refused' : 'label'}>
+            {t(overdue ? 'forms.overdue' : 'forms.due', { date: date(form.dueDate) })}
+          </Text>
+        )}
+        {waiting ? <NotSent /> : <Pill tone={tone} label={t(`forms.stage.${stage}`)} />}
+      </Headline>
       {stage === 'started' && (
         <ProgressTrack
           label={t('forms.answered')}

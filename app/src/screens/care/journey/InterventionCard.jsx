@@ -4,6 +4,7 @@ import Card from '../../../components/common/Card';
 import Pill from '../../../components/common/Pill';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import NotSent from '../../../components/records/NotSent';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 
@@ -24,7 +25,10 @@ const InterventionCard = ({ intervention }) => {
       </Stack>
       <Text>{local(intervention, 'text')}</Text>
       {read ? (
-        <Pill tone="done" icon="check" label={t('journey.acknowledged')} />
+        <Stack row wrap gap="xs">
+          <Pill tone="done" icon="check" label={t('journey.acknowledged')} />
+          {queued && <NotSent offlineOnly />}
+        </Stack>
       ) : (
         <Button
           small

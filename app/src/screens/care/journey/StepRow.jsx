@@ -5,6 +5,7 @@ import IconButton from '../../../components/common/IconButton';
 import Press from '../../../components/common/Press';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import NotSent from '../../../components/records/NotSent';
 import { useAction } from '../../../hooks/useAction';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
@@ -39,6 +40,7 @@ const StepRow = ({ step, onToggle }) => {
               {t(`journey.${when}`, { date: date(dueDate, 'dayMonth') })}
             </Text>
           )}
+          {step.unsent && <NotSent offlineOnly />}
         </Stack>
       </Press>
       {Boolean(link) && !done && (

@@ -15,5 +15,12 @@ export function useTicks(steps) {
       refresh: ['/programs', '/home'],
       wait: false,
     });
-  return [steps.map(step => ({ ...step, done: ticks.get(pathOf(step)) ?? step.done })), toggle];
+  return [
+    steps.map(step => ({
+      ...step,
+      done: ticks.get(pathOf(step)) ?? step.done,
+      unsent: ticks.has(pathOf(step)),
+    })),
+    toggle,
+  ];
 }

@@ -63,6 +63,7 @@ const MedicationScreen = ({ navigation, route: { params } }) => {
     <Screen
       title={t(params.id ? 'medications.edit' : 'medications.add')}
       subtitle={local(member, 'fullName')}
+      footer={<SubmitButton form={form} title={t('common.save')} onSubmit={save} />}
     >
       <Card>
         {prescribed ? (
@@ -89,7 +90,7 @@ const MedicationScreen = ({ navigation, route: { params } }) => {
           onChange={reminding.onChange}
         />
       </Card>
-      <SubmitButton form={form} title={t('common.save')} onSubmit={save} />
+
       {medication && !prescribed && (
         <Button kind="dangerTinted" title={t('medications.remove')} onPress={remove} />
       )}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useApiList } from '../../../api/queries';
 import IconButton from '../../../components/common/IconButton';
 import ListScreen from '../../../components/common/ListScreen';
+import Pill from '../../../components/common/Pill';
 import ReadOnlyNotice from '../../../components/common/ReadOnlyNotice';
 import Row from '../../../components/common/Row';
 import Segmented from '../../../components/common/Segmented';
@@ -10,9 +11,9 @@ import UnsentCard from '../../../components/common/UnsentCard';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import MedicationCard from './components/MedicationCard';
-import OrderPill from './components/OrderPill';
 import ReminderNotice from './components/ReminderNotice';
 import TodaysDoses from './components/TodaysDoses';
+import { LOOKS, stageOf } from './orderLooks';
 import { useMedications } from './useMedications';
 
 const MedicationsScreen = ({ navigation }) => {
@@ -39,12 +40,13 @@ const MedicationsScreen = ({ navigation }) => {
       query: orders,
       renderItem: order => (
         <Row
-          icon="package-variant-closed"
+          {...LOOKS[stageOf(order)]}
           title={local(order)}
           subtitle={`${date(order.createdAt, 'shortDate')} · ${leftToRight(order.reference)}`}
-          trailing={<OrderPill order={order} />}
           onPress={() => navigation.navigate('Order', { id: order.id })}
-        />
+        >
+          <Pill tone={LOOKS[stageOf(order)].tone} label={t(`orders.status.${stageOf(order)}`)} />
+        </Row>
       ),
       empty: {
         icon: 'package-variant-closed',

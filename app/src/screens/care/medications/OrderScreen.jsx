@@ -9,12 +9,14 @@ import Notice from '../../../components/common/Notice';
 import Pairs from '../../../components/common/Pairs';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
-import Timeline from '../../../components/common/Timeline';
+import Text from '../../../components/common/Text';
+import Headline from '../../../components/records/Headline';
+import History from '../../../components/records/History';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import { confirm } from '../../../services/confirm';
-import OrderPill from './components/OrderPill';
+import { LOOKS, stageOf } from './orderLooks';
 
 /** The key of the sentence that says what happens next. */
 function nextOf(order) {
@@ -53,30 +55,29 @@ const OrderScreen = ({ navigation, route: { params } }) => {
       {order => {
         const amount = money(order.copay, order.currency);
         const { pharmacy } = order;
+        const stage = stageOf(order);
         return (
           <>
-            <Notice
-              tone={awaitsPayment(order) ? 'warning' : 'info'}
-              message={t(`orders.next.${nextOf(order)}`)}
-            />
-            {order.refund && (
-              <Notice icon="cash-refund" message={t(`orders.refund.${order.refund}`)} />
-            )}
-            {mayAct && awaitsPayment(order) && (
-              <Button
-                icon="credit-card-outline"
-                title={t('orders.pay', { amount })}
-                onPress={() => navigation.navigate('Checkout', { id })}
-              />
-            )}
+            <Card strip={LOOKS[stage].tone} aria-live="polite">
+              <Headline {...LOOKS[stage]}>
+                <Text variant="section" color={LOOKS[stage].tone} heading>
+                  {t(`orders.status.${stage}`)}
+                </Text>
+              </Headline>
+              <Text color="label">{t(`orders.next.${nextOf(order)}`)}</Text>
+              {order.refund && (
+                <Notice icon="cash-refund" message={t(`orders.refund.${order.refund}`)} />
+              )}
+              {mayAct && awaitsPayment(order) && (
+                <Button
+                  icon="credit-card-outline"
+                  title={t('orders.pay', { amount })}
+                  onPress={() => navigation.navigate('Checkout', { id })}
+                />
+              )}
+            </Card>
             <Card>
-              <Row
-                bare
-                icon="pill"
-                title={local(order)}
-                subtitle={local(order, 'dose')}
-                trailing={<OrderPill order={order} />}
-              />
+              <Row bare icon="pill" title={local(order)} subtitle={local(order, 'dose')} />
               <Pairs
                 items={[
                   { label: t('orders.qty'), value: String(order.qty) },
@@ -100,14 +101,11 @@ const OrderScreen = ({ navigation, route: { params } }) => {
                 />
               )}
             </Card>
-            <Card icon="history" title={t('orders.history')}>
-              <Timeline
-                steps={order.timeline.map(({ event, at }) => ({
-                  title: t(`orders.status.${event}`),
-                  at,
-                }))}
-              />
-            </Card>
+            <History
+              timeline={order.timeline}
+              looks={LOOKS}
+              describe={({ event }) => ({ title: t(`orders.status.${event}`) })}
+            />
             {mayAct && memberMayCancel(order) && (
               <Button kind="dangerTinted" title={t('orders.cancel')} onPress={cancel} />
             )}

@@ -45,7 +45,10 @@ const ReorderScreen = ({ navigation, route: { params } }) => {
   }
 
   return (
-    <Screen title={t('orders.reorder')}>
+    <Screen
+      title={t('orders.reorder')}
+      footer={<SubmitButton form={form} title={t('orders.place')} onSubmit={place} />}
+    >
       <Card>
         <Row bare icon="pill" title={local(medication)} subtitle={local(medication, 'dose')} />
         <TextField
@@ -92,7 +95,6 @@ const ReorderScreen = ({ navigation, route: { params } }) => {
           ]}
         />
       </Card>
-      <SubmitButton form={form} title={t('orders.place')} onSubmit={place} />
     </Screen>
   );
 };

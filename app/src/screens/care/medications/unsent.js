@@ -16,7 +16,7 @@ function changed(medication, { path, body }) {
   if (!path.endsWith('/doses')) return { ...medication, ...body, unsent: true };
   const { date, time, taken } = body;
   const others = medication.taken.filter(dose => dose.date !== date || dose.time !== time);
-  return { ...medication, taken: taken ? [...others, { date, time }] : others };
+  return { ...medication, taken: taken ? [...others, { date, time }] : others, unsentDose: true };
 }
 
 function applied(medications, write) {

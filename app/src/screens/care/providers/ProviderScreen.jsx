@@ -4,13 +4,14 @@ import { Linking } from 'react-native';
 import { useApi } from '../../../api/queries';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import IconDisc from '../../../components/common/IconDisc';
 import Notice from '../../../components/common/Notice';
 import Pairs from '../../../components/common/Pairs';
 import Pill from '../../../components/common/Pill';
 import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import Headline from '../../../components/records/Headline';
+import { tierName } from '../../../components/records/tierName';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import { openDirections } from '../../../services/location';
@@ -38,13 +39,10 @@ const ProviderScreen = ({ route: { params } }) => {
         <>
           {!provider.active && <Notice tone="warning" message={t('providers.left')} />}
           <Card>
-            <Stack row>
-              <IconDisc square size={54} icon={TYPE_ICONS[provider.type]} />
-              <Stack grow gap={2}>
-                <Text variant="section">{local(provider)}</Text>
-                <Text variant="small">{describeProvider(provider, text)}</Text>
-              </Stack>
-            </Stack>
+            <Headline icon={TYPE_ICONS[provider.type]}>
+              <Text variant="section">{local(provider)}</Text>
+              <Text variant="small">{describeProvider(provider, text)}</Text>
+            </Headline>
             <Pairs
               items={[
                 { label: t('providers.address'), value: local(provider, 'address'), wide: true },
@@ -52,11 +50,12 @@ const ProviderScreen = ({ route: { params } }) => {
                 {
                   label: t('providers.phone'),
                   value: provider.phone && leftToRight(formatPhone(provider.phone)),
+                  wide: true,
                 },
-                { label: t('providers.filters.tier'), value: provider.tier },
+                { label: t('providers.filters.tier'), value: tierName(t, provider.tier) },
               ]}
             />
-            <Stack row gap="sm">
+            <Stack row wrap gap="sm">
               {Boolean(provider.phone) && (
                 <Button
                   small

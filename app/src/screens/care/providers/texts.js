@@ -16,7 +16,7 @@ export default {
       withinKm: { en: 'Distance', ar: 'المسافة' },
       city: { en: 'City', ar: 'المدينة' },
     },
-    km: { en: '{{km}} km', ar: '{{km}} كم' },
+    km: { en: '{{km}}\u00a0km', ar: '{{km}}\u00a0كم' },
     map: { en: 'Map', ar: 'الخريطة' },
     list: { en: 'List', ar: 'القائمة' },
     locationDenied: {

@@ -3,6 +3,7 @@ import { foldIdentifier } from '@rafiq/rules/common/input';
 import MaskInput from 'react-native-mask-input';
 import { submit } from '../../../api/writes';
 import Card from '../../../components/common/Card';
+import Screen from '../../../components/common/Screen';
 import SubmitButton from '../../../components/form/SubmitButton';
 import TextField from '../../../components/form/TextField';
 import { useAppForm } from '../../../components/form/useAppForm';
@@ -16,7 +17,7 @@ const MASK = Array.from({ length: 10 }, () => [' ', ANY, ANY, ANY, ANY])
   .flat()
   .slice(1);
 
-const BankForm = ({ start, replaces, onSaving, onSaved }) => {
+const BankForm = ({ start, replaces, onSaving, onSaved, children }) => {
   const { t } = useText();
   const { holderName = '', bankName = '', iban = '' } = start;
   const form = useAppForm({
@@ -41,7 +42,11 @@ const BankForm = ({ start, replaces, onSaving, onSaved }) => {
   }
 
   return (
-    <>
+    <Screen
+      title={t('bank.title')}
+      footer={<SubmitButton form={form} title={t('bank.save')} onSubmit={save} />}
+    >
+      {children}
       <Card>
         <TextField
           form={form}
@@ -65,8 +70,7 @@ const BankForm = ({ start, replaces, onSaving, onSaved }) => {
           autoCorrect={false}
         />
       </Card>
-      <SubmitButton form={form} title={t('bank.save')} onSubmit={save} />
-    </>
+    </Screen>
   );
 };
 

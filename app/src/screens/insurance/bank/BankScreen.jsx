@@ -5,17 +5,17 @@ import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Notice from '../../../components/common/Notice';
 import Pairs from '../../../components/common/Pairs';
-import Pill from '../../../components/common/Pill';
 import Screen from '../../../components/common/Screen';
 import Text from '../../../components/common/Text';
 import UnsentCard from '../../../components/common/UnsentCard';
+import Headline from '../../../components/records/Headline';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import BankForm from './BankForm';
 import { useBankAccount } from './useBankAccount';
 
-const TONES = { pending: 'waiting', verified: 'done', rejected: 'refused' };
+const TONES = { pending: 'underway', verified: 'done', rejected: 'refused' };
 
 const Details = ({ account }) => {
   const { t } = useText();
@@ -35,9 +35,13 @@ const SavedAccount = ({ account }) => {
   const tone = TONES[account.status];
   return (
     <Card strip={tone}>
-      <Pill tone={tone} label={t(`bank.status.${account.status}`)} />
+      <Headline icon="bank-outline" tone={tone}>
+        <Text variant="section" color={tone} heading>
+          {t(`bank.status.${account.status}`)}
+        </Text>
+      </Headline>
       <Details account={account} />
-      <Text variant="small">{t(`bank.about.${account.status}`)}</Text>
+      <Text color="label">{t(`bank.about.${account.status}`)}</Text>
     </Card>
   );
 };
@@ -55,39 +59,39 @@ const BankScreen = ({ route: { params: { next, replaces } = {} } }) => {
     if (next) openLink(next, { replace: true });
   }
 
+  const account = query.data;
+  const editing = changing || mending || (!account && !unsent) || (next && !canBePaid);
+  if (account !== undefined && editing) {
+    return (
+      <BankForm
+        start={unsent?.body ?? account ?? { holderName: members[0].fullName }}
+        replaces={unsent?.id}
+        onSaving={() => setChanging(true)}
+        onSaved={onSaved}
+      >
+        {next && <Notice tone="warning" title={t('bank.needed')} message={t('bank.neededHint')} />}
+        {account?.status === 'verified' && <Notice message={t('bank.changeHint')} />}
+      </BankForm>
+    );
+  }
   return (
     <Screen title={t('bank.title')} query={query}>
-      {account =>
-        changing || mending || (!account && !unsent) || (next && !canBePaid) ? (
-          <>
-            {next && (
-              <Notice tone="warning" title={t('bank.needed')} message={t('bank.neededHint')} />
-            )}
-            {account?.status === 'verified' && <Notice message={t('bank.changeHint')} />}
-            <BankForm
-              start={unsent?.body ?? account ?? { holderName: members[0].fullName }}
-              replaces={unsent?.id}
-              onSaving={() => setChanging(true)}
-              onSaved={onSaved}
-            />
-          </>
-        ) : (
-          <>
-            {unsent && (
-              <UnsentCard write={unsent}>
-                <Details account={unsent.body} />
-              </UnsentCard>
-            )}
-            {account && <SavedAccount account={account} />}
-            <Button
-              kind="tinted"
-              icon="pencil-outline"
-              title={t('bank.change')}
-              onPress={() => setChanging(true)}
-            />
-          </>
-        )
-      }
+      {() => (
+        <>
+          {unsent && (
+            <UnsentCard write={unsent}>
+              <Details account={unsent.body} />
+            </UnsentCard>
+          )}
+          {account && <SavedAccount account={account} />}
+          <Button
+            kind={account?.status === 'rejected' ? 'solid' : 'tinted'}
+            icon="pencil-outline"
+            title={t('bank.change')}
+            onPress={() => setChanging(true)}
+          />
+        </>
+      )}
     </Screen>
   );
 };

@@ -5,10 +5,16 @@ import Pairs from '../../../components/common/Pairs';
 import Pill from '../../../components/common/Pill';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import { tierName } from '../../../components/records/tierName';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 
-export const COVER_TONES = { active: 'done', upcoming: 'waiting', suspended: 'refused', expired: 'refused' };
+export const COVER_TONES = {
+  active: 'done',
+  upcoming: 'waiting',
+  suspended: 'refused',
+  expired: 'refused',
+};
 
 /** A member's card. `brief` leaves out the policy's details; `children` are its buttons. */
 const InsuranceCard = ({ card, brief, children }) => {
@@ -37,7 +43,7 @@ const InsuranceCard = ({ card, brief, children }) => {
           { label: t('cards.expires'), value: date(card.expiresAt, 'shortDate') },
           !brief && { label: t('cards.policyNo'), value: leftToRight(card.policyNo) },
           !brief && { label: t('cards.class'), value: card.class },
-          !brief && { label: t('cards.tier'), value: card.networkTier },
+          !brief && { label: t('cards.tier'), value: tierName(t, card.networkTier) },
         ]}
       />
       {children}

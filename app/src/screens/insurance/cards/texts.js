@@ -5,7 +5,7 @@ export default {
     memberNo: { en: 'Member number', ar: 'رقم العضوية' },
     policyNo: { en: 'Policy number', ar: 'رقم الوثيقة' },
     class: { en: 'Class', ar: 'الفئة' },
-    tier: { en: 'Network', ar: 'الشبكة' },
+    tier: { en: 'Network tier', ar: 'فئة الشبكة' },
     expires: { en: 'Valid until', ar: 'سارية حتى' },
     status: {
       active: { en: 'Active', ar: 'سارية' },
@@ -15,7 +15,7 @@ export default {
     },
     newClaim: { en: 'File a claim', ar: 'قدّم مطالبة' },
     fullScreen: { en: 'Show full screen', ar: 'عرض بملء الشاشة' },
-    atDesk: { en: 'Show this at the desk', ar: 'أبرزها لموظف الاستقبال' },
+    atDesk: { en: 'Show at the desk', ar: 'اعرضها للاستقبال' },
     code: { en: 'QR code of the member number', ar: 'رمز الاستجابة السريعة لرقم العضوية' },
     bright: {
       en: 'The screen stays bright while this card is open.',

@@ -75,7 +75,7 @@ const ClaimsScreen = () => {
   const nothingYet = !unsent.length &&
     !drafts.length && {
       icon: 'receipt-text-outline',
-      title: t('claims.none'),
+      title: t(member.readOnly ? 'claims.none' : 'claims.noneFile'),
       hint: t(member.readOnly ? 'claims.noneReadOnly' : 'claims.noneHint'),
     };
 

@@ -7,6 +7,7 @@ import ProgressTrack from '../../../components/common/ProgressTrack';
 import Screen from '../../../components/common/Screen';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import { askForCall } from '../../../components/records/askForCall';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 
@@ -52,7 +53,14 @@ const CoverScreen = () => {
 
   function draw({ items }) {
     if (!items.length) {
-      return <Empty icon="chart-donut" title={t('cover.none')} hint={t('cover.noneHint')} />;
+      return (
+        <Empty
+          icon="chart-donut"
+          title={t('cover.none')}
+          hint={t('cover.noneHint')}
+          action={askForCall(t, { topic: 'cover' })}
+        />
+      );
     }
     const period = policies?.find(({ id }) => id === items[0].policyId);
     const categories = [...new Set(items.map(benefit => local(benefit, 'category')))];

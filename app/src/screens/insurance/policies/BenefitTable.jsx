@@ -1,4 +1,3 @@
-import { leftToRight } from '@rafiq/rules/common/input';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/common/Card';
 import Empty from '../../../components/common/Empty';
@@ -8,14 +7,14 @@ import ProgressTrack from '../../../components/common/ProgressTrack';
 import Section from '../../../components/common/Section';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import { askForCall } from '../../../components/records/askForCall';
 import { useText } from '../../../hooks/useText';
 import { colors, space } from '../../../styles/tokens';
-import { askAboutCover } from './askAboutCover';
 
 const Benefit = ({ benefit, style }) => {
-  const { t, money, local } = useText();
+  const { t, money, local, percent } = useText();
   const { limitAmount, used, remaining, currency, copayPct } = benefit;
-  const copay = copayPct ? leftToRight(`${copayPct}%`) : t('benefitTable.noCopay');
+  const copay = copayPct ? percent(copayPct) : t('benefitTable.noCopay');
   return (
     <Stack gap="sm" style={style}>
       {used > 0 ? (
@@ -35,7 +34,11 @@ const Benefit = ({ benefit, style }) => {
         ]}
       />
       {benefit.needsPreApproval && (
-        <Pill tone="waiting" icon="file-check-outline" label={t('benefitTable.needsApproval')} />
+        <Pill
+          tone="waiting"
+          icon="clipboard-check-outline"
+          label={t('benefitTable.needsApproval')}
+        />
       )}
     </Stack>
   );
@@ -49,7 +52,7 @@ const BenefitTable = ({ benefits }) => {
         icon="format-list-checks"
         title={t('benefitTable.none')}
         hint={t('benefitTable.noneHint')}
-        action={askAboutCover(t)}
+        action={askForCall(t, { topic: 'cover' })}
       />
     );
   }

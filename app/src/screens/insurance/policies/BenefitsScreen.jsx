@@ -1,9 +1,9 @@
 import { useApi } from '../../../api/queries';
 import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
+import { askForCall } from '../../../components/records/askForCall';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { askAboutCover } from './askAboutCover';
 import BenefitTable from './BenefitTable';
 import { usePolicies } from './usePolicies';
 
@@ -18,7 +18,11 @@ const BenefitsScreen = () => {
       {({ items }) => (
         <>
           {lapsed && items.length > 0 && (
-            <Notice tone="warning" message={t('benefitTable.ended')} action={askAboutCover(t)} />
+            <Notice
+              tone="warning"
+              message={t('benefitTable.ended')}
+              action={askForCall(t, { topic: 'cover' })}
+            />
           )}
           <BenefitTable benefits={items} />
         </>

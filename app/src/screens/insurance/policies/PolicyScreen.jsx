@@ -7,9 +7,9 @@ import Notice from '../../../components/common/Notice';
 import Screen from '../../../components/common/Screen';
 import Segmented from '../../../components/common/Segmented';
 import Timeline from '../../../components/common/Timeline';
+import { askForCall } from '../../../components/records/askForCall';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
-import { askAboutCover } from './askAboutCover';
 import BenefitTable from './BenefitTable';
 import PolicyCard from './PolicyCard';
 import { usePolicies } from './usePolicies';
@@ -32,13 +32,13 @@ const Benefits = ({ id }) => (
 );
 
 const History = ({ id }) => {
-  const { t, date, local } = useText();
+  const { t, date, local, list } = useText();
   const { members } = useFamily();
   function whom({ memberIds }) {
     const named = members.filter(member => memberIds.includes(member.id));
     return named.length > 1 && named.length === members.length
       ? t('policies.wholeFamily')
-      : named.map(member => local(member, 'fullName')).join(t('policies.separator'));
+      : list(named.map(member => local(member, 'fullName')));
   }
   const stepOf = entry => ({
     ...MARKS[entry.kind],
@@ -73,7 +73,11 @@ const PolicyScreen = ({ route: { params } }) => {
           <>
             <PolicyCard policy={policy} />
             {policy.status === 'suspended' && (
-              <Notice tone="warning" message={t('policies.suspended')} action={askAboutCover(t)} />
+              <Notice
+                tone="warning"
+                message={t('policies.suspended')}
+                action={askForCall(t, { topic: 'cover' })}
+              />
             )}
             <Segmented label={t('policies.one')} options={views} value={view} onChange={setView} />
             {view === 'benefits' ? <Benefits id={policy.id} /> : <History id={policy.id} />}

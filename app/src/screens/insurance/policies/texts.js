@@ -7,7 +7,6 @@ export default {
     period: { en: 'Period', ar: 'مدة التغطية' },
     dates: { en: '{{start}} to {{end}}', ar: 'من {{start}} إلى {{end}}' },
     covered: { en: 'Who is covered', ar: 'المشمولون' },
-    separator: { en: ', ', ar: '، ' },
     history: { en: 'Insurance history', ar: 'السجل التأميني' },
     wholeFamily: { en: 'The whole family', ar: 'العائلة كلها' },
     none: { en: 'No policy yet', ar: 'لا توجد وثيقة بعد' },
@@ -20,7 +19,6 @@ export default {
       en: 'Nothing can be claimed under this policy while it is suspended.',
       ar: 'لا يمكن تقديم مطالبات على هذه الوثيقة ما دامت موقوفة.',
     },
-    ask: { en: 'Request a callback', ar: 'اطلب معاودة الاتصال' },
   },
   benefitTable: {
     title: { en: 'Table of Benefits', ar: 'جدول المنافع' },

@@ -1,23 +1,22 @@
 import { findBenefits } from '@rafiq/rules/benefits/lookup';
-import { foldSearch, leftToRight } from '@rafiq/rules/common/input';
+import { foldSearch } from '@rafiq/rules/common/input';
 import { useMemo, useState } from 'react';
 import { useApiList } from '../../../api/queries';
 import Card from '../../../components/common/Card';
 import Empty from '../../../components/common/Empty';
-import IconDisc from '../../../components/common/IconDisc';
 import Loaded from '../../../components/common/Loaded';
 import Notice from '../../../components/common/Notice';
 import Pairs from '../../../components/common/Pairs';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
-import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import SearchField from '../../../components/form/SearchField';
+import { askForCall } from '../../../components/records/askForCall';
+import Headline from '../../../components/records/Headline';
 import { useFamily } from '../../../hooks/useFamily';
 import { useSettled } from '../../../hooks/useSettled';
 import { useText } from '../../../hooks/useText';
-import { openLink } from '../../../navigation/links';
 
 const SHORTEST = 2;
 
@@ -31,29 +30,21 @@ function search(benefits, text) {
 }
 
 const Answer = ({ benefit }) => {
-  const { t, local, money } = useText();
+  const { t, local, money, percent } = useText();
   const { needsPreApproval, copayPct, remaining, currency } = benefit;
   const [verdict, tone] = needsPreApproval ? ['yes', 'waiting'] : ['no', 'done'];
   return (
     <Card strip={tone}>
-      <Stack row>
-        <IconDisc
-          square
-          size={54}
-          tone={tone}
-          icon={needsPreApproval ? 'clipboard-clock-outline' : 'check'}
-        />
-        <Stack grow gap={2}>
-          <Text variant="row" color={tone}>
-            {t(`preApprovals.check.${verdict}`)}
-          </Text>
-          <Text variant="strong">{local(benefit)}</Text>
-        </Stack>
-      </Stack>
+      <Headline icon={needsPreApproval ? 'clipboard-clock-outline' : 'check'} tone={tone}>
+        <Text variant="row" color={tone}>
+          {t(`preApprovals.check.${verdict}`)}
+        </Text>
+        <Text variant="strong">{local(benefit)}</Text>
+      </Headline>
       <Text color="label">{t(`preApprovals.check.${verdict}Hint`)}</Text>
       <Pairs
         items={[
-          { label: t('preApprovals.check.copay'), value: leftToRight(`${copayPct}%`) },
+          { label: t('preApprovals.check.copay'), value: percent(copayPct) },
           { label: t('preApprovals.check.remaining'), value: money(remaining, currency) },
         ]}
       />
@@ -91,10 +82,7 @@ const Results = ({ benefits, text, onChoose }) => {
       icon="text-box-search-outline"
       title={t('preApprovals.check.notFound')}
       hint={t('preApprovals.check.notFoundHint')}
-      action={{
-        title: t('preApprovals.check.askUs'),
-        onPress: () => openLink('rafiq://callbacks/new?topic=cover'),
-      }}
+      action={askForCall(t, { topic: 'cover' })}
     />
   );
 };

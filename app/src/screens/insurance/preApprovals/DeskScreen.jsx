@@ -1,8 +1,8 @@
-import { leftToRight } from '@rafiq/rules/common/input';
 import { isUsable } from '@rafiq/rules/preApprovals/state';
 import Card from '../../../components/common/Card';
 import Empty from '../../../components/common/Empty';
 import Notice from '../../../components/common/Notice';
+import Pill from '../../../components/common/Pill';
 import QrCode from '../../../components/common/QrCode';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
@@ -15,7 +15,7 @@ import { usePreApproval } from './queries';
 import { useStanding } from './useStanding';
 
 const Pass = ({ preApproval }) => {
-  const { t, local } = useText();
+  const { t, local, percent } = useText();
   const { stage, tone, icon, label, line } = useStanding(preApproval);
   const { reference, lines, coverStatus } = preApproval;
   if (!isUsable(stage))
@@ -48,11 +48,11 @@ const Pass = ({ preApproval }) => {
             tone="done"
             title={local(one, 'service')}
             subtitle={
-              one.benefit &&
-              t('preApprovals.deskCopay', { percent: leftToRight(`${one.benefit.copayPct}%`) })
+              one.benefit && t('preApprovals.deskCopay', { percent: percent(one.benefit.copayPct) })
             }
-            trailing={<Text variant="strong">{t('preApprovals.left', { left: one.leftQty })}</Text>}
-          />
+          >
+            <Pill tone="done" label={t('preApprovals.left', { left: one.leftQty })} />
+          </Row>
         ))}
     </>
   );

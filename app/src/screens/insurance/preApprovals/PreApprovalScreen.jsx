@@ -7,12 +7,12 @@ import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
-import Timeline from '../../../components/common/Timeline';
+import History from '../../../components/records/History';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
 import Facts from './Facts';
-import { askForCall } from './links';
+import { askAbout } from './links';
 import { LOOKS, NEEDS_A_CALL } from './looks';
 import { usePreApproval, useStage } from './queries';
 import QuestionCard from './QuestionCard';
@@ -61,19 +61,13 @@ const Claims = ({ preApproval: { id, memberId, claims, providerName }, canClaim 
   );
 };
 
-const History = ({ timeline }) => {
+const Steps = ({ timeline }) => {
   const { t, date, local } = useText();
-  const steps = timeline.map(({ event, at, claim, validTo, ...words }) => ({
-    ...LOOKS[event],
-    at,
+  const describe = ({ event, claim, validTo, ...words }) => ({
     title: t(`preApprovals.step.${event}`, { claim: claim && leftToRight(claim) }),
     detail: validTo ? t('preApprovals.until', { date: date(validTo) }) : local(words, 'text'),
-  }));
-  return (
-    <Card title={t('preApprovals.history')} icon="history">
-      <Timeline steps={steps} />
-    </Card>
-  );
+  });
+  return <History timeline={timeline} looks={LOOKS} describe={describe} />;
 };
 
 const Details = ({ preApproval }) => {
@@ -97,15 +91,8 @@ const Details = ({ preApproval }) => {
         <Facts preApproval={preApproval} />
       </Card>
       <Claims preApproval={preApproval} canClaim={canClaim && !memberOf(memberId).readOnly} />
-      <History timeline={preApproval.timeline} />
-      {!NEEDS_A_CALL.includes(stage) && (
-        <Button
-          kind="tinted"
-          icon="phone-outline"
-          title={t('preApprovals.callMe')}
-          onPress={() => askForCall(preApproval)}
-        />
-      )}
+      <Steps timeline={preApproval.timeline} />
+      {!NEEDS_A_CALL.includes(stage) && <Button kind="tinted" {...askAbout(t, preApproval)} />}
     </>
   );
 };

@@ -1,4 +1,3 @@
-import { leftToRight } from '@rafiq/rules/common/input';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/common/Card';
 import Notice from '../../../components/common/Notice';
@@ -12,17 +11,17 @@ import { colors, space } from '../../../styles/tokens';
 function verdictOf({ requestedQty, approvedQty }) {
   if (approvedQty === null) return ['requested', 'neutral'];
   if (!approvedQty) return ['refused', 'refused'];
-  return ['approved', approvedQty < requestedQty ? 'waiting' : 'done'];
+  return ['approved', approvedQty < requestedQty ? 'warning' : 'done'];
 }
 
 const Service = ({ line, active }) => {
-  const { t, local, money } = useText();
+  const { t, local, money, percent } = useText();
   const { requestedQty, approvedQty, usedQty, leftQty, benefit, explanation, expectedShare } = line;
   const [verdict, tone] = verdictOf(line);
   const terms =
     benefit &&
     t(benefit.copayPct ? 'preApprovals.copay' : 'preApprovals.noCopay', {
-      percent: leftToRight(`${benefit.copayPct}%`),
+      percent: percent(benefit.copayPct),
       benefit: local(benefit),
       remaining: money(benefit.remaining, benefit.currency),
     });

@@ -3,15 +3,15 @@ import { isActive, isUsable } from '@rafiq/rules/preApprovals/state';
 import { useNow } from '../../../api/clock';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import IconDisc from '../../../components/common/IconDisc';
 import Notice from '../../../components/common/Notice';
 import ProgressTrack from '../../../components/common/ProgressTrack';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
+import Headline from '../../../components/records/Headline';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openDocument } from '../../../navigation/openDocument';
-import { askForCall, openDesk } from './links';
+import { askAbout, openDesk } from './links';
 import { NEEDS_A_CALL } from './looks';
 import { useStanding } from './useStanding';
 
@@ -44,15 +44,12 @@ const StatusCard = ({ preApproval }) => {
     });
   return (
     <Card strip={tone} aria-live="polite">
-      <Stack row>
-        <IconDisc square size={54} icon={icon} tone={tone} />
-        <Stack grow gap={2}>
-          <Text variant="section" color={tone} heading>
-            {label}
-          </Text>
-          <Text variant="strong">{line}</Text>
-        </Stack>
-      </Stack>
+      <Headline icon={icon} tone={tone}>
+        <Text variant="section" color={tone} heading>
+          {label}
+        </Text>
+        <Text variant="strong">{line}</Text>
+      </Headline>
       {stage === 'pending' && <Countdown preApproval={preApproval} />}
       <Text color="label">
         {cancellation
@@ -81,13 +78,7 @@ const StatusCard = ({ preApproval }) => {
           />
         </Stack>
       )}
-      {NEEDS_A_CALL.includes(stage) && (
-        <Button
-          icon="phone-outline"
-          title={t('preApprovals.callMe')}
-          onPress={() => askForCall(preApproval)}
-        />
-      )}
+      {NEEDS_A_CALL.includes(stage) && <Button {...askAbout(t, preApproval)} />}
     </Card>
   );
 };

@@ -3,7 +3,7 @@ const waiting = { tone: 'waiting', icon: 'message-question-outline' };
 /** The look of each stage of a pre-approval, and of each step in its history. */
 export const LOOKS = {
   pending: { tone: 'underway', icon: 'timer-sand' },
-  received: { tone: 'primary', icon: 'tray-arrow-down' },
+  received: { tone: 'info', icon: 'tray-arrow-down' },
   reopened: { tone: 'underway', icon: 'restore' },
   waiting,
   askedProvider: waiting,
@@ -11,7 +11,7 @@ export const LOOKS = {
   answered: { tone: 'underway', icon: 'message-check-outline' },
   overdue: { tone: 'refused', icon: 'clock-alert-outline' },
   approved: { tone: 'done', icon: 'check-decagram-outline' },
-  partly: { tone: 'done', icon: 'circle-half-full' },
+  partly: { tone: 'warning', icon: 'circle-half-full' },
   extended: { tone: 'done', icon: 'calendar-plus' },
   used: { tone: 'neutral', icon: 'check-all' },
   released: { tone: 'neutral', icon: 'undo' },

@@ -51,7 +51,7 @@ export default {
       },
       approved: {
         en: 'Show the code at your provider’s desk. It works without a connection.',
-        ar: 'اعرض الرمز في استقبال مقدم الخدمة، فهو يعمل دون إنترنت.',
+        ar: 'اعرض الرمز في استقبال مقدم الخدمة، فهو يعمل دون اتصال.',
       },
       partly: {
         en: 'Show the code at the desk for what is approved. The reasons for the rest are below.',

@@ -11,7 +11,6 @@ export default {
       ar: 'تابع طلبك واعرض الموافقة في العيادة',
     },
     at: { en: 'Pre-approval for {{provider}}', ar: 'طلب موافقة لدى {{provider}}' },
-    comma: { en: ', ', ar: '، ' },
     view: {
       active: { en: 'Active', ar: 'الحالية' },
       past: { en: 'Past', ar: 'السابقة' },
@@ -26,18 +25,17 @@ export default {
     },
     showAtDesk: { en: 'Show at the desk', ar: 'اعرضها للاستقبال' },
     letter: { en: 'Approval letter', ar: 'خطاب الموافقة' },
-    callMe: { en: 'Call me about this', ar: 'اتصلوا بي بخصوصه' },
     answerDue: { en: 'Our answer is due', ar: 'موعد ردّنا' },
     suspended: {
-      en: 'The policy is suspended, so this cannot be used for now. Ask us to call you.',
-      ar: 'الوثيقة موقوفة، فلا يمكن استخدام الموافقة حاليًا. اطلب منا الاتصال بك.',
+      en: 'The policy is suspended, so this cannot be used for now. Request a callback and we will explain.',
+      ar: 'الوثيقة موقوفة، فلا يمكن استخدام الموافقة حاليًا. اطلب اتصالًا لنوضح لك.',
     },
     viaProvider: {
       en: 'Your provider sends us these documents.',
       ar: 'يرسل إلينا مقدم الخدمة هذه المستندات.',
     },
     yourAnswer: { en: 'Your answer', ar: 'إجابتك' },
-    sendAnswer: { en: 'Send the answer', ar: 'إرسال الإجابة' },
+    sendAnswer: { en: 'Send the answer', ar: 'أرسل الإجابة' },
     replySent: { en: 'Answer sent', ar: 'أُرسلت إجابتك' },
     services: { en: 'Services', ar: 'الخدمات' },
     verdict: {
@@ -53,11 +51,11 @@ export default {
     lineShare: { en: 'You pay about {{amount}} in all.', ar: 'تدفع إجمالًا نحو {{amount}}.' },
     copay: {
       en: '{{percent}} copay under {{benefit}}, which has {{remaining}} left.',
-      ar: 'نسبة التحمل {{percent}} ضمن «{{benefit}}»، والمتبقي منها {{remaining}}.',
+      ar: 'نسبة التحمّل {{percent}} ضمن «{{benefit}}»، والمتبقي منها {{remaining}}.',
     },
     noCopay: {
       en: 'No copay under {{benefit}}, which has {{remaining}} left.',
-      ar: 'بلا نسبة تحمل ضمن «{{benefit}}»، والمتبقي منها {{remaining}}.',
+      ar: 'بلا نسبة تحمّل ضمن «{{benefit}}»، والمتبقي منها {{remaining}}.',
     },
     noBenefit: {
       en: 'Your share follows your Table of Benefits.',
@@ -77,7 +75,7 @@ export default {
     memberNo: { en: 'Member number', ar: 'رقم العضوية' },
     provider: { en: 'Provider', ar: 'مقدم الخدمة' },
     validFrom: { en: 'Valid from', ar: 'سارية من' },
-    validTo: { en: 'Last valid day', ar: 'آخر يوم للصلاحية' },
+    validTo: { en: 'Valid until', ar: 'سارية حتى' },
     until: { en: 'Valid until {{date}}', ar: 'سارية حتى {{date}}' },
     claims: { en: 'Claims', ar: 'المطالبات' },
     counted: { en: 'counted as used', ar: 'محتسبة من الموافقة' },
@@ -87,9 +85,8 @@ export default {
       en: 'File a cash claim on this pre-approval',
       ar: 'قدّم مطالبة نقدية على هذه الموافقة',
     },
-    history: { en: 'History', ar: 'السجل' },
     code: { en: 'QR code of {{reference}}', ar: 'رمز الموافقة {{reference}}' },
-    deskCopay: { en: 'Copay {{percent}}', ar: 'نسبة التحمل {{percent}}' },
+    deskCopay: { en: 'Copay {{percent}}', ar: 'نسبة التحمّل {{percent}}' },
     notForDesk: {
       en: 'There is a code only while something approved is left to use.',
       ar: 'يظهر الرمز ما دامت في الموافقة خدمة معتمدة لم تُستخدم.',
@@ -108,7 +105,7 @@ export default {
         en: 'Show your insurance card at a provider in your network.',
         ar: 'يكفي أن تعرض بطاقتك لدى مقدم خدمة ضمن شبكتك.',
       },
-      copay: { en: 'Your copay', ar: 'نسبة التحمل' },
+      copay: { en: 'Your copay', ar: 'نسبة التحمّل' },
       remaining: { en: 'Left this period', ar: 'المتبقي لهذه الفترة' },
       usedUp: {
         en: 'This benefit’s limit is used up, so you would pay in full.',
@@ -124,7 +121,6 @@ export default {
         en: 'It may have another name, or it may not be covered. Ask us before you book.',
         ar: 'ربما لها اسم آخر، وربما لا تشملها الوثيقة. اسألنا قبل أن تحجز.',
       },
-      askUs: { en: 'Request a callback', ar: 'اطلب اتصالًا' },
       emergency: {
         en: 'In an emergency, get care first. Never wait for an approval.',
         ar: 'في الحالات الطارئة اطلب العلاج فورًا ولا تنتظر الموافقة.',

@@ -1,7 +1,6 @@
 import { useApiList } from '../../../api/queries';
 import ListScreen from '../../../components/common/ListScreen';
 import Row from '../../../components/common/Row';
-import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useText } from '../../../hooks/useText';
 import { openDocument } from '../../../navigation/openDocument';
@@ -12,12 +11,11 @@ const StatementRow = ({ statement: { month, fileUrl, claimCount, paid } }) => {
   const amounts = paid
     .filter(({ amount }) => amount)
     .map(({ amount, currency }) => (
-      <Stack key={currency} gap={0} align="flex-end">
-        <Text variant="strong" color={amount > 0 ? 'done' : 'refused'}>
-          {money(Math.abs(amount), currency)}
-        </Text>
-        <Text variant="caption">{t(amount > 0 ? 'statements.paid' : 'statements.returned')}</Text>
-      </Stack>
+      <Text key={currency} variant="strong" color={amount > 0 ? 'done' : 'refused'}>
+        {t(amount > 0 ? 'statements.paid' : 'statements.returned', {
+          amount: money(Math.abs(amount), currency),
+        })}
+      </Text>
     ));
   return (
     <Row
@@ -26,9 +24,11 @@ const StatementRow = ({ statement: { month, fileUrl, claimCount, paid } }) => {
       subtitle={
         claimCount ? t('statements.claims', { count: claimCount }) : t('statements.transfersOnly')
       }
-      trailing={amounts.length ? <Stack gap="xs">{amounts}</Stack> : undefined}
+
       onPress={() => openDocument({ title, path: fileUrl, fileName: `statement-${month}.pdf` })}
-    />
+    >
+      {amounts}
+    </Row>
   );
 };
 

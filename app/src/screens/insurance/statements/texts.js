@@ -14,8 +14,8 @@ export default {
       },
     },
     transfersOnly: { en: 'Transfers only', ar: 'حوالات فقط' },
-    paid: { en: 'Paid to you', ar: 'حُوِّل إليك' },
-    returned: { en: 'Returned by the bank', ar: 'أعاده البنك' },
+    paid: { en: '{{amount}} paid to you', ar: 'حُوِّل إليك {{amount}}' },
+    returned: { en: '{{amount}} returned by the bank', ar: 'أعاد البنك {{amount}}' },
     none: { en: 'No statements yet', ar: 'لا توجد كشوف بعد' },
     noneHint: {
       en: 'Each month with a claim or a transfer gets one, for the whole family.',

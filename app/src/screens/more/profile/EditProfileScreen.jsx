@@ -23,7 +23,7 @@ const toInput = ({ bloodType, heightCm, allergies }) => ({
 });
 
 const ProfileForm = ({ member, onSaved }) => {
-  const { t } = useText();
+  const { t, local, list } = useText();
   const { unsent } = useProfile(member);
   const { bloodType, heightCm, allergies } = unsent?.body ?? member;
   const form = useAppForm({
@@ -32,7 +32,7 @@ const ProfileForm = ({ member, onSaved }) => {
     defaultValues: {
       bloodType,
       heightCm: String(heightCm ?? ''),
-      allergies: allergies.join(t('policies.separator')),
+      allergies: list(allergies),
     },
   });
   useLeaveGuard(form);
@@ -56,7 +56,11 @@ const ProfileForm = ({ member, onSaved }) => {
     { value: null, label: t('profile.unknown') },
   ];
   return (
-    <>
+    <Screen
+      title={t('profile.edit')}
+      subtitle={local(member, 'fullName')}
+      footer={<SubmitButton form={form} title={t('common.save')} onSubmit={save} />}
+    >
       <Card>
         <ControlField
           as={Chips}
@@ -74,21 +78,20 @@ const ProfileForm = ({ member, onSaved }) => {
           multiline
         />
       </Card>
-      <SubmitButton form={form} title={t('common.save')} onSubmit={save} />
-    </>
+    </Screen>
   );
 };
 
 const EditProfileScreen = ({ route: { params }, navigation }) => {
   const { t, local } = useText();
   const member = useFamily().memberOf(params.id);
+  if (member && !member.readOnly) {
+    return <ProfileForm key={member.id} member={member} onSaved={navigation.goBack} />;
+  }
   return (
     <Screen title={t('profile.edit')} subtitle={member && local(member, 'fullName')}>
       {!member && <Empty icon="account-off-outline" title={t('dependents.missing')} />}
       <ReadOnlyNotice member={member} />
-      {member && !member.readOnly && (
-        <ProfileForm key={member.id} member={member} onSaved={navigation.goBack} />
-      )}
     </Screen>
   );
 };

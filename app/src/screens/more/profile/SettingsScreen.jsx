@@ -5,14 +5,15 @@ import { chooseLanguage } from '../../../api/account';
 import { onForeground } from '../../../api/sync';
 import { submit, useUnsent } from '../../../api/writes';
 import Card from '../../../components/common/Card';
+import Icon from '../../../components/common/Icon';
 import PermissionNotice from '../../../components/common/PermissionNotice';
-import Pill from '../../../components/common/Pill';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
 import Segmented from '../../../components/common/Segmented';
 import Field from '../../../components/form/Field';
 import Toggle from '../../../components/form/Toggle';
+import NotSent from '../../../components/records/NotSent';
 import { messageOf } from '../../../hooks/useAction';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
@@ -52,6 +53,7 @@ const SettingsScreen = () => {
   const { t, language } = useText();
   const { units, muted = [] } = useChosenPreferences();
   const allowed = useNotificationsAllowed();
+  const waiting = useUnsent('preferences').some(({ refusal }) => !refusal);
   const languages = LANGUAGES.map(lng => ({
     value: lng,
     label: t('common.languageName', { lng }),
@@ -60,6 +62,7 @@ const SettingsScreen = () => {
     save({ muted: on ? muted.filter(other => other !== topic) : [...muted, topic] });
   return (
     <Screen title={t('settings.title')}>
+      {waiting && <NotSent offlineOnly />}
       <Card icon="translate" title={t('settings.language')}>
         <Segmented
           label={t('settings.language')}
@@ -90,7 +93,8 @@ const SettingsScreen = () => {
         <Row
           {...TOPIC_MARKS.alerts}
           title={t('settings.topic.alerts')}
-          trailing={<Pill tone="neutral" icon="lock-outline" label={t('settings.alwaysOn')} />}
+          subtitle={t('settings.alwaysOn')}
+          trailing={<Icon name="lock-outline" color="muted" />}
         />
         {MUTABLE_TOPICS.map(topic => (
           <Toggle

@@ -2,7 +2,7 @@
 export const TOPIC_MARKS = {
   alerts: { icon: 'heart-pulse', tone: 'refused' },
   claims: { icon: 'receipt-text-outline' },
-  approvals: { icon: 'file-check-outline' },
+  approvals: { icon: 'clipboard-check-outline' },
   callbacks: { icon: 'phone-outline' },
   care: { icon: 'hand-heart-outline' },
   forms: { icon: 'clipboard-text-outline' },

@@ -4,13 +4,12 @@ import { formatPhone } from '@rafiq/rules/common/phone';
 import { freshest } from '../../../api/freshest';
 import { useApi, useApiList } from '../../../api/queries';
 import Card from '../../../components/common/Card';
-import IconDisc from '../../../components/common/IconDisc';
 import Notice from '../../../components/common/Notice';
 import Pairs from '../../../components/common/Pairs';
 import Screen from '../../../components/common/Screen';
-import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
-import Timeline from '../../../components/common/Timeline';
+import Headline from '../../../components/records/Headline';
+import History from '../../../components/records/History';
 import { useText } from '../../../hooks/useText';
 import CallbackActions from './CallbackActions';
 import EmergencyNotice from './EmergencyNotice';
@@ -27,13 +26,10 @@ const Standing = ({ callback }) => {
   const next = stage === 'retry' && attemptsLeft === 1 ? 'lastTry' : stage;
   return (
     <Card strip={LOOKS[stage].tone} aria-live="polite">
-      <Stack row>
-        <IconDisc square size={54} {...LOOKS[stage]} />
-        <Stack grow gap={2}>
-          <Text variant={isPromised ? 'label' : 'section'}>{t(`callbacks.headline.${stage}`)}</Text>
-          {isPromised && <Text variant="section">{window(windowStart, windowEnd)}</Text>}
-        </Stack>
-      </Stack>
+      <Headline {...LOOKS[stage]}>
+        <Text variant={isPromised ? 'label' : 'section'}>{t(`callbacks.headline.${stage}`)}</Text>
+        {isPromised && <Text variant="section">{window(windowStart, windowEnd)}</Text>}
+      </Headline>
       <Text color="label">{t(`callbacks.next.${next}`)}</Text>
       {isPromised && Boolean(movedFrom) && (
         <Notice tone="warning" message={t('callbacks.movedFrom')} />
@@ -42,7 +38,7 @@ const Standing = ({ callback }) => {
   );
 };
 
-const History = ({ timeline }) => {
+const Steps = ({ timeline }) => {
   const { t, date } = useText();
   const { hours } = useWindowText();
   const detailOf = ({ event, windowStart, windowEnd, note, phone }) =>
@@ -52,17 +48,8 @@ const History = ({ timeline }) => {
           hours: hours(windowStart, windowEnd),
         })
       : [phone && leftToRight(formatPhone(phone)), note].filter(Boolean).join('\n');
-  const steps = timeline.map(step => ({
-    ...LOOKS[step.event],
-    at: step.at,
-    title: t(`callbacks.step.${step.event}`),
-    detail: detailOf(step),
-  }));
-  return (
-    <Card title={t('callbacks.history')} icon="history">
-      <Timeline steps={steps} />
-    </Card>
-  );
+  const describe = step => ({ title: t(`callbacks.step.${step.event}`), detail: detailOf(step) });
+  return <History timeline={timeline} looks={LOOKS} describe={describe} />;
 };
 
 const CallbackScreen = ({
@@ -87,7 +74,11 @@ const CallbackScreen = ({
           <Card>
             <Pairs
               items={[
-                { label: t('callbacks.phone'), value: leftToRight(formatPhone(callback.phone)) },
+                {
+                  label: t('callbacks.phone'),
+                  value: leftToRight(formatPhone(callback.phone)),
+                  wide: true,
+                },
                 { label: t('callbacks.language'), value: t(LANGUAGE_NAMES[callback.language]) },
                 { label: t('callbacks.note'), value: callback.note, wide: true },
               ]}
@@ -96,7 +87,7 @@ const CallbackScreen = ({
               <Notice icon="shield-account-outline" message={t('callbacks.identityCheck')} />
             )}
           </Card>
-          <History timeline={callback.timeline} />
+          <Steps timeline={callback.timeline} />
         </>
       )}
     </Screen>

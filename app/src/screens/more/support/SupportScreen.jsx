@@ -6,13 +6,14 @@ import { useApiList } from '../../../api/queries';
 import { useUnsent } from '../../../api/writes';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import IconDisc from '../../../components/common/IconDisc';
 import ListScreen from '../../../components/common/ListScreen';
 import Pill from '../../../components/common/Pill';
 import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import UnsentCard from '../../../components/common/UnsentCard';
+import { askForCall } from '../../../components/records/askForCall';
+import Headline from '../../../components/records/Headline';
 import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import { openLink } from '../../../navigation/links';
@@ -31,11 +32,15 @@ const CallbackRow = ({ callback }) => {
   return (
     <Row
       icon={TOPIC_ICONS[topic]}
-      title={`${t(`callbacks.topic.${topic}`)} · ${leftToRight(reference)}`}
+      tone={LOOKS[stage].tone}
+      title={t(`callbacks.topic.${topic}`)}
       subtitle={when}
       onPress={() => openLink(`rafiq://callbacks/${id}`)}
     >
-      <Pill tone={LOOKS[stage].tone} label={t(`callbacks.stage.${stage}`)} />
+      <Stack row wrap gap="sm">
+        <Pill tone={LOOKS[stage].tone} label={t(`callbacks.stage.${stage}`)} />
+        <Text variant="small">{leftToRight(reference)}</Text>
+      </Stack>
     </Row>
   );
 };
@@ -47,17 +52,14 @@ const CallUs = () => {
   const [from, to] = hours.map(time => date(instantAt(today, time, insurer.timeZone), 'time'));
   return (
     <Card>
-      <Stack row>
-        <IconDisc square size={54} icon="phone-in-talk-outline" />
-        <Stack grow gap={2}>
-          <Text variant="row" heading>
-            {t('support.weCall')}
-          </Text>
-          <Text variant="small">{t('support.opening', { from, to })}</Text>
-          {from !== hours[0] && <Text variant="small">{t('support.yourZone')}</Text>}
-        </Stack>
-      </Stack>
-      <Button title={t('callbacks.request')} onPress={() => openLink('rafiq://callbacks/new')} />
+      <Headline icon="phone-in-talk-outline">
+        <Text variant="row" heading>
+          {t('support.weCall')}
+        </Text>
+        <Text variant="small">{t('support.opening', { from, to })}</Text>
+        {from !== hours[0] && <Text variant="small">{t('support.yourZone')}</Text>}
+      </Headline>
+      <Button {...askForCall(t)} />
     </Card>
   );
 };
@@ -73,11 +75,13 @@ const SupportScreen = () => {
       title={t('support.title')}
       query={query}
       renderItem={callback => <CallbackRow callback={callback} />}
-      empty={{
-        icon: 'phone-log-outline',
-        title: t('callbacks.none'),
-        hint: t('callbacks.noneHint'),
-      }}
+      empty={
+        !unsent.length && {
+          icon: 'phone-log-outline',
+          title: t('callbacks.none'),
+          hint: t('callbacks.noneHint'),
+        }
+      }
       header={
         <>
           {unsent.map(write => (

@@ -11,9 +11,9 @@ export const TOPIC_ICONS = {
 
 /** The look of each stage of a request, and of each step in its history. */
 export const LOOKS = {
-  booked: { tone: 'primary', icon: 'calendar-check-outline' },
-  moved: { tone: 'primary', icon: 'calendar-arrow-right' },
-  askedAgain: { tone: 'primary', icon: 'message-text-outline' },
+  booked: { tone: 'underway', icon: 'calendar-check-outline' },
+  moved: { tone: 'underway', icon: 'calendar-arrow-right' },
+  askedAgain: { tone: 'underway', icon: 'message-text-outline' },
   calling: { tone: 'underway', icon: 'phone-ring-outline' },
   taken: { tone: 'underway', icon: 'headset' },
   released: { tone: 'neutral', icon: 'tray-full' },

@@ -23,15 +23,15 @@ export default {
     next: {
       booked: {
         en: 'Keep your phone close. If we miss you, we try twice more.',
-        ar: 'أبقِ هاتفك قريبًا. إن لم ترد فسنحاول مرتين أخريين.',
+        ar: 'أبقِ جوالك قريبًا. إن لم ترد فسنحاول مرتين أخريين.',
       },
       calling: {
         en: 'Someone has your request open and is about to dial.',
-        ar: 'طلبك الآن أمام أحد موظفينا، وسيرن هاتفك بعد لحظات.',
+        ar: 'طلبك الآن أمام أحد موظفينا، وسيرن جوالك بعد لحظات.',
       },
       retry: {
         en: 'We called and got no answer. Keep your phone close.',
-        ar: 'اتصلنا ولم نتلقَّ ردًا. أبقِ هاتفك قريبًا.',
+        ar: 'اتصلنا ولم نتلقَّ ردًا. أبقِ جوالك قريبًا.',
       },
       lastTry: {
         en: 'We called twice and got no answer. This is our last try.',

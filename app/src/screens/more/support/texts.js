@@ -11,7 +11,7 @@ export default {
     },
     weCall: { en: 'No waiting on hold. We call you.', ar: 'لا حاجة للانتظار، نحن نتصل بك' },
     opening: { en: 'Working days, {{from}} to {{to}}', ar: 'أيام العمل من {{from}} إلى {{to}}' },
-    yourZone: { en: 'Times are in your phone’s time zone.', ar: 'الأوقات حسب توقيت هاتفك.' },
+    yourZone: { en: 'Times are in your phone’s time zone.', ar: 'الأوقات حسب توقيت جوالك.' },
     whatsApp: { en: 'Open WhatsApp', ar: 'افتح واتساب' },
     whatsAppHint: {
       en: 'We fill in your reference and nothing about your health',
@@ -21,7 +21,7 @@ export default {
       en: 'Hello, I need help. My reference is {{reference}}.',
       ar: 'مرحبًا، أحتاج إلى مساعدة. رقمي المرجعي {{reference}}',
     },
-    missing: { en: 'WhatsApp is not on this phone', ar: 'واتساب غير مثبّت على هذا الهاتف' },
+    missing: { en: 'WhatsApp is not on this phone', ar: 'واتساب غير مثبّت على هذا الجوال' },
     missingHint: {
       en: 'Install it, write to {{number}} from another device, or request a callback.',
       ar: 'ثبّته، أو راسلنا من جهاز آخر على {{number}}، أو اطلب اتصالًا.',
@@ -31,7 +31,6 @@ export default {
       en: 'If you feel very unwell, do not wait for our call.',
       ar: 'إن شعرت بتعب شديد فلا تنتظر اتصالنا.',
     },
-    dial: { en: 'Call {{number}}', ar: 'اتصل بالطوارئ {{number}}' },
   },
   callbacks: {
     one: { en: 'Callback', ar: 'طلب اتصال' },
@@ -92,15 +91,14 @@ export default {
     },
     movedFrom: {
       en: 'The time that you chose offline was gone, so we booked the next free one.',
-      ar: 'لم يعد الوقت الذي اخترته دون إنترنت متاحًا، فحجزنا أقرب وقت بعده.',
+      ar: 'لم يعد الوقت الذي اخترته دون اتصال متاحًا، فحجزنا أقرب وقت بعده.',
     },
     move: { en: 'Change the time', ar: 'تغيير الموعد' },
     confirmMove: { en: 'Move the call', ar: 'تأكيد الموعد الجديد' },
     cancel: { en: 'Cancel the call', ar: 'إلغاء الاتصال' },
     cancelAsk: { en: 'Cancel this call?', ar: 'هل تريد إلغاء الاتصال؟' },
-    keep: { en: 'Keep it', ar: 'أبقِه' },
+    keep: { en: 'Keep it', ar: 'الإبقاء عليه' },
     rebook: { en: 'Call me again', ar: 'اتصلوا بي مجددًا' },
-    history: { en: 'History', ar: 'السجل' },
     bookedFor: { en: 'For {{day}}, {{hours}}', ar: 'الموعد: {{day}}، {{hours}}' },
     nextTry: { en: 'Next try: {{day}}, {{hours}}', ar: 'المحاولة التالية: {{day}}، {{hours}}' },
     topic: {
@@ -108,7 +106,7 @@ export default {
       pre_approval: { en: 'A pre-approval', ar: 'موافقة مسبقة' },
       cover: { en: 'My cover', ar: 'التغطية' },
       bank: { en: 'Payments', ar: 'المدفوعات' },
-      appointment: { en: 'A booking', ar: 'موعد' },
+      appointment: { en: 'An appointment', ar: 'موعد' },
       other: { en: 'Something else', ar: 'موضوع آخر' },
       alert: { en: 'A health alert', ar: 'تنبيه صحي' },
       urgent_call: { en: 'An urgent doctor call', ar: 'استشارة عاجلة' },

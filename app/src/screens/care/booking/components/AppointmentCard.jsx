@@ -6,18 +6,18 @@ import { useNow } from '../../../../api/clock';
 import { refresh } from '../../../../api/queries';
 import Button from '../../../../components/common/Button';
 import Card from '../../../../components/common/Card';
-import IconDisc from '../../../../components/common/IconDisc';
 import Pairs from '../../../../components/common/Pairs';
 import Pill from '../../../../components/common/Pill';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
+import Headline from '../../../../components/records/Headline';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
 import { confirm } from '../../../../services/confirm';
 import { toast } from '../../../../services/toast';
 import { MODE_ICONS } from '../modes';
 
-const TONES = { booked: 'underway', completed: 'done', cancelled: 'refused', no_show: 'waiting' };
+const TONES = { booked: 'underway', completed: 'done', cancelled: 'neutral', no_show: 'waiting' };
 
 const Actions = ({ appointment }) => {
   const { t } = useText();
@@ -41,7 +41,10 @@ const Actions = ({ appointment }) => {
     toast.success(t('appointments.cancelled'));
   }
   const join = () =>
-    navigation.navigate('Call', { path: `/appointments/${id}`, callback: 'topic=other' });
+    navigation.navigate('Call', {
+      path: `/appointments/${id}`,
+      callback: { topic: 'appointment' },
+    });
   const reasons = virtual ? [noJoin, noJoin && noCancel] : [noCancel];
 
   return (
@@ -51,7 +54,7 @@ const Actions = ({ appointment }) => {
           {t(`errors.${reason}`)}
         </Text>
       ))}
-      <Stack row gap="sm">
+      <Stack row wrap gap="sm">
         <Button
           small
           grow
@@ -87,17 +90,14 @@ const AppointmentCard = ({ appointment, actionable }) => {
   const where = { in_person: local(provider, 'address'), home: appointment.address }[mode];
   return (
     <Card strip={TONES[status]}>
-      <Stack row>
-        <IconDisc square size={54} icon={MODE_ICONS[mode]} />
-        <Stack grow gap={2}>
-          <Text variant="row">{serviceName(appointment.service, language)}</Text>
-          <Text variant="small">{local(provider)}</Text>
-        </Stack>
+      <Headline icon={MODE_ICONS[mode]} tone={TONES[status]}>
+        <Text variant="row">{serviceName(appointment.service, language)}</Text>
+        <Text variant="small">{local(provider)}</Text>
         <Pill tone={TONES[status]} label={t(`appointments.status.${status}`)} />
-      </Stack>
+      </Headline>
       <Pairs
         items={[
-          { label: t('booking.day'), value: date(slotStart, 'date') },
+          { label: t('booking.day'), value: date(slotStart, actionable ? 'day' : 'date') },
           { label: t('booking.time'), value: date(slotStart, 'time') },
           { label: t('booking.mode'), value: t(`booking.modes.${mode}`) },
           { label: t('appointments.reference'), value: leftToRight(appointment.reference) },

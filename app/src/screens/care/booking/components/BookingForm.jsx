@@ -6,6 +6,7 @@ import { sendNow } from '../../../../api/client';
 import { refresh, useApi } from '../../../../api/queries';
 import Card from '../../../../components/common/Card';
 import Loaded from '../../../../components/common/Loaded';
+import Screen from '../../../../components/common/Screen';
 import Text from '../../../../components/common/Text';
 import ControlField from '../../../../components/form/ControlField';
 import Select from '../../../../components/form/Select';
@@ -47,7 +48,7 @@ const ProviderField = ({ form, search, onChange }) => {
 };
 
 /** `offered` lists the free `{ mode, service }` pairs, of one provider if `fixedProviderId` is given. */
-const BookingForm = ({ member, offered, fixedProviderId = null }) => {
+const BookingForm = ({ member, offered, fixedProviderId = null, children }) => {
   const { t, date, language, local } = useText();
   const [visit] = useState(uuid);
   const servicesOf = mode => offered.filter(pair => pair.mode === mode).map(pair => pair.service);
@@ -95,8 +96,30 @@ const BookingForm = ({ member, offered, fixedProviderId = null }) => {
     openLink('rafiq://appointments', { replace: true });
   }
 
-  return (
+  const footer = (
     <>
+      {slot && (
+        <Text variant="strong" center>
+          {t('booking.summary', {
+            name: local(member, 'fullName'),
+            day: date(slot.start, 'day'),
+            time: date(slot.start, 'time'),
+          })}
+        </Text>
+      )}
+      <SubmitButton
+        form={form}
+        kind="booking"
+        title={t('booking.confirm')}
+        disabled={!slot || member.readOnly}
+        onSubmit={book}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('booking.title')} switcher footer={footer}>
+      {children}
       <Card>
         <ControlField
           as={Tiles}
@@ -140,23 +163,7 @@ const BookingForm = ({ member, offered, fixedProviderId = null }) => {
           />
         )}
       </Card>
-      {slot && (
-        <Text center>
-          {t('booking.summary', {
-            name: local(member, 'fullName'),
-            day: date(slot.start, 'day'),
-            time: date(slot.start, 'time'),
-          })}
-        </Text>
-      )}
-      <SubmitButton
-        form={form}
-        kind="booking"
-        title={t('booking.confirm')}
-        disabled={!slot || member.readOnly}
-        onSubmit={book}
-      />
-    </>
+    </Screen>
   );
 };
 

@@ -1,9 +1,10 @@
 import Button from '../../../../components/common/Button';
 import Icon from '../../../../components/common/Icon';
+import { askForCall } from '../../../../components/records/askForCall';
 import { useText } from '../../../../hooks/useText';
 import Stage from './Stage';
 
-const CallFailed = ({ title, message, onRetry, onCallback, children }) => {
+const CallFailed = ({ title, message, onRetry, about, children }) => {
   const { t } = useText();
   return (
     <Stage
@@ -13,12 +14,7 @@ const CallFailed = ({ title, message, onRetry, onCallback, children }) => {
     >
       {children}
       <Button icon="refresh" title={t('common.retry')} onPress={onRetry} />
-      <Button
-        kind="ghost"
-        icon="phone-incoming-outline"
-        title={t('call.callback')}
-        onPress={onCallback}
-      />
+      <Button kind="ghost" {...askForCall(t, about)} />
     </Stage>
   );
 };

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../../../components/common/Button';
 import Card from '../../../../components/common/Card';
-import IconDisc from '../../../../components/common/IconDisc';
 import Pill from '../../../../components/common/Pill';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
+import Headline from '../../../../components/records/Headline';
+import NotSent from '../../../../components/records/NotSent';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
 import { confirm } from '../../../../services/confirm';
@@ -29,13 +30,10 @@ const MedicationCard = ({ medication, readOnly }) => {
 
   return (
     <Card>
-      <Stack row>
-        <IconDisc square size={54} icon="pill" />
-        <Stack grow gap={2}>
-          <Text variant="row">{name}</Text>
-          <Text variant="small">{local(medication, 'dose')}</Text>
-        </Stack>
-      </Stack>
+      <Headline icon="pill">
+        <Text variant="row">{name}</Text>
+        <Text variant="small">{local(medication, 'dose')}</Text>
+      </Headline>
       <Stack row wrap gap="sm">
         {times.map(time => (
           <Pill key={time} icon={remind ? 'bell-outline' : 'bell-off-outline'} label={time} />
@@ -47,12 +45,10 @@ const MedicationCard = ({ medication, readOnly }) => {
             label={t('medications.refills', { refillsLeft })}
           />
         )}
-        {medication.unsent && (
-          <Pill tone="waiting" icon="cloud-upload-outline" label={t('unsent.notSent')} />
-        )}
+        {medication.unsent && <NotSent />}
       </Stack>
       {!readOnly && (
-        <Stack row gap="sm">
+        <Stack row wrap gap="sm">
           <Button
             small
             grow

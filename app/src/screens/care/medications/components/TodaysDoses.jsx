@@ -6,6 +6,7 @@ import Icon from '../../../../components/common/Icon';
 import Pill from '../../../../components/common/Pill';
 import Row from '../../../../components/common/Row';
 import Text from '../../../../components/common/Text';
+import NotSent from '../../../../components/records/NotSent';
 import { useAction } from '../../../../hooks/useAction';
 import { useText } from '../../../../hooks/useText';
 import { submitChange } from '../unsent';
@@ -57,6 +58,7 @@ const TodaysDoses = ({ member, children }) => {
           onPress={() => toggle(dose)}
         />
       ))}
+      {doses.some(({ medication }) => medication.unsentDose) && <NotSent offlineOnly />}
       {children}
     </Card>
   );

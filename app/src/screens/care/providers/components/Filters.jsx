@@ -10,6 +10,7 @@ import Stack from '../../../../components/common/Stack';
 import Field from '../../../../components/form/Field';
 import SearchField from '../../../../components/form/SearchField';
 import Select from '../../../../components/form/Select';
+import { tierName } from '../../../../components/records/tierName';
 import { useText } from '../../../../hooks/useText';
 
 const DISTANCES = [2, 5, 10, 25, 50];
@@ -67,7 +68,12 @@ const Filters = ({ search, onSearch, filters, onChange, found }) => {
             'specialty',
             labelled(SERVICES, service => t(`services.${service}`)),
           )}
-          {tiers.length > 0 && filter(Chips, 'tier', labelled(tiers, String))}
+          {tiers.length > 0 &&
+            filter(
+              Chips,
+              'tier',
+              labelled(tiers, tier => tierName(t, tier)),
+            )}
           {found.position &&
             filter(
               Chips,

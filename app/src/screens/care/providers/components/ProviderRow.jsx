@@ -1,5 +1,6 @@
 import Pill from '../../../../components/common/Pill';
 import Row from '../../../../components/common/Row';
+import { tierName } from '../../../../components/records/tierName';
 import { useText } from '../../../../hooks/useText';
 import { describeProvider, TYPE_ICONS } from '../describe';
 
@@ -10,9 +11,10 @@ const ProviderRow = ({ provider, onPress }) => {
       icon={TYPE_ICONS[provider.type]}
       title={text.local(provider)}
       subtitle={describeProvider(provider, text)}
-      trailing={provider.tier ? <Pill label={provider.tier} /> : undefined}
       onPress={onPress}
-    />
+    >
+      {Boolean(provider.tier) && <Pill label={tierName(text.t, provider.tier)} />}
+    </Row>
   );
 };
 

@@ -14,10 +14,12 @@ const FILLS = {
 
 const Line = ({ label, amount, part, total, color = 'heading' }) => (
   <Stack row wrap gap="sm" accessible>
-    {part && <View style={[styles.dot, { backgroundColor: FILLS[part] }]} />}
-    <Text variant={total ? 'row' : 'strong'} style={styles.label}>
-      {label}
-    </Text>
+    <Stack row gap="sm" style={styles.label}>
+      {part && <View style={[styles.dot, { backgroundColor: FILLS[part] }]} />}
+      <Text variant={total ? 'row' : 'strong'} style={styles.label}>
+        {label}
+      </Text>
+    </Stack>
     <Text variant={total ? 'section' : 'strong'} color={color}>
       {amount}
     </Text>
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
   bar: { height: 12, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
   share: { minWidth: 4 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
-  label: { flexGrow: 1, flexBasis: 90 },
+  label: { flexGrow: 1, flexShrink: 1 },
   why: { paddingStart: 10 + space.sm },
   rule: { height: 1, backgroundColor: colors.border },
 });

@@ -1,3 +1,4 @@
+import { leftToRight } from '@rafiq/rules/common/input';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Pill from '../../../../components/common/Pill';
@@ -29,42 +30,40 @@ const ClaimRow = ({ claim }) => {
   const { id, memberId, status, approvedAmount, dueDate, overdue } = claim;
   const { tone } = LOOKS[status];
   const billed = money(claim.amount, claim.currency);
-  const figures = (
-    <Stack gap={2} align="flex-end" style={styles.figures}>
-      <Text variant="row">
-        {approvedAmount ? money(approvedAmount, claim.payoutCurrency) : billed}
-      </Text>
-      {approvedAmount > 0 && <Text variant="small">{t('claims.of', { amount: billed })}</Text>}
-    </Stack>
-  );
   return (
     <Row
       icon={ICONS[claim.type]}
       tone={tone}
       title={claim.providerName}
-      trailing={figures}
       onPress={() => openLink(`rafiq://claims/${id}?memberId=${memberId}`)}
+      trailing={false}
     >
-      <Stack row wrap gap={0} style={styles.facts}>
-        <Text variant="small">{date(claim.serviceDate, 'shortDate')}</Text>
-        <Text variant="small">{claim.reference}</Text>
-      </Stack>
-      <Stack row wrap gap="xs" style={styles.pills}>
+      <Text variant="small">{`${date(claim.serviceDate, 'shortDate')} · ${leftToRight(claim.reference)}`}</Text>
+      <Stack row wrap justify="space-between" gap="xs" style={styles.standing}>
         <Pill tone={tone} label={t(`claimStatus.${status}`)} />
-        {claim.appealStatus === 'open' && <Pill tone="underway" label={t('claims.underAppeal')} />}
-        {overdue && <Pill tone="refused" label={t('claims.overdue')} />}
-        {Boolean(dueDate) && !overdue && (
-          <Text variant="small">{t('claims.due', { date: date(dueDate, 'dayMonth') })}</Text>
-        )}
+        <Text variant="row">
+          {approvedAmount ? money(approvedAmount, claim.payoutCurrency) : billed}
+        </Text>
+      </Stack>
+      <Stack row wrap justify="flex-end" gap="xs">
+        <Stack row wrap gap="xs" style={styles.notes}>
+          {claim.appealStatus === 'open' && (
+            <Pill tone="underway" label={t('claims.underAppeal')} />
+          )}
+          {overdue && <Pill tone="refused" label={t('claims.overdue')} />}
+          {Boolean(dueDate) && !overdue && (
+            <Text variant="small">{t('claims.due', { date: date(dueDate, 'dayMonth') })}</Text>
+          )}
+        </Stack>
+        {approvedAmount > 0 && <Text variant="small">{t('claims.of', { amount: billed })}</Text>}
       </Stack>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  figures: { maxWidth: '42%', alignSelf: 'flex-start' },
-  facts: { columnGap: space.sm },
-  pills: { marginTop: 2 },
+  standing: { marginTop: space.xs },
+  notes: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default memo(ClaimRow);

@@ -7,7 +7,7 @@ import { useText } from '../../../../hooks/useText';
 
 /** A draft form's footer: the upload's progress, the fields to mend by their `labels`, and the button. */
 const SendBar = ({ form, labels = {}, ...button }) => {
-  const { t } = useText();
+  const { t, list, percent } = useText();
   const { errors } = useFormState({ control: form.control });
   const share = useWrites(
     ({ writes, progress }) => progress[writes.find(({ draft }) => draft === form.key)?.id],
@@ -18,13 +18,13 @@ const SendBar = ({ form, labels = {}, ...button }) => {
       {share !== undefined && (
         <ProgressTrack
           label={t(share < 1 ? 'receipts.uploading' : 'receipts.checking')}
-          value={`${Math.round(share * 100)}%`}
+          value={percent(Math.round(share * 100))}
           share={share}
         />
       )}
       {faulty.length > 0 && (
         <Text variant="label" color="error">
-          {t('filing.mend', { fields: faulty.map(name => labels[name]).join(t('filing.comma')) })}
+          {t('filing.mend', { fields: list(faulty.map(name => labels[name])) })}
         </Text>
       )}
       <SubmitButton form={form} icon="send" disabled={form.attaching} {...button} />

@@ -8,16 +8,16 @@ import ReadOnlyNotice from '../../../../components/common/ReadOnlyNotice';
 import Row from '../../../../components/common/Row';
 import Screen from '../../../../components/common/Screen';
 import UnsentCard from '../../../../components/common/UnsentCard';
+import { askForCall } from '../../../../components/records/askForCall';
 import { useFamily } from '../../../../hooks/useFamily';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
 import { openDocument } from '../../../../navigation/openDocument';
 import Breakdown from '../components/Breakdown';
-import CallbackButton from '../components/CallbackButton';
 import Thumbnails from '../components/Thumbnails';
 import { useClaim } from '../useClaims';
 import ClaimHero from './ClaimHero';
-import History from './History';
+import ClaimHistory from './ClaimHistory';
 import NextStep from './NextStep';
 import Payment from './Payment';
 import Recourse from './Recourse';
@@ -73,6 +73,7 @@ const Facts = ({ claim }) => {
 };
 
 const Claim = ({ claim }) => {
+  const { t } = useText();
   const { memberOf } = useFamily();
   const patient = memberOf(claim.memberId);
   const unsent = useWrites(({ writes }) => writes).filter(({ path }) =>
@@ -95,8 +96,8 @@ const Claim = ({ claim }) => {
       {Boolean(claim.request || claim.appealBy) && <ReadOnlyNotice member={patient} />}
       <Recourse claim={claim} canAct={canAct} />
       <Facts claim={claim} />
-      <History timeline={claim.timeline} />
-      <CallbackButton about={`topic=claim&recordId=${claim.id}`} />
+      <ClaimHistory timeline={claim.timeline} />
+      <Button kind="tinted" {...askForCall(t, { topic: 'claim', recordId: claim.id })} />
     </>
   );
 };

@@ -4,6 +4,7 @@ import Card from '../../../../components/common/Card';
 import Notice from '../../../../components/common/Notice';
 import Row from '../../../../components/common/Row';
 import Text from '../../../../components/common/Text';
+import { askForCall } from '../../../../components/records/askForCall';
 import { useFamily } from '../../../../hooks/useFamily';
 import { useText } from '../../../../hooks/useText';
 import { openLink } from '../../../../navigation/links';
@@ -15,13 +16,20 @@ const ACTORS = {
   bank: { icon: 'bank-outline', tone: 'info' },
 };
 
-const Deadline = ({ dueDate }) => {
+const Deadline = ({ claim: { id, dueDate } }) => {
   const { t, date } = useText();
   const { insurer, today } = useFamily();
   const { overdue, workingDaysLeft } = deadlineOf(dueDate, today, insurer);
   const when = { date: date(dueDate, 'day'), count: workingDaysLeft };
   if (overdue)
-    return <Notice tone="error" title={t('claims.overdue')} message={t('claim.overdue', when)} />;
+    return (
+      <Notice
+        tone="error"
+        title={t('claims.overdue')}
+        message={t('claim.overdue', when)}
+        action={askForCall(t, { topic: 'claim', recordId: id })}
+      />
+    );
   return <Text>{t(workingDaysLeft ? 'claim.dueIn' : 'claim.dueToday', when)}</Text>;
 };
 
@@ -37,7 +45,7 @@ const NextStep = ({ claim, next: { step, actor }, canAct }) => {
         title={t(`claim.actor.${actor}`)}
         subtitle={t(`claim.step.${step}`)}
       />
-      {timed && <Deadline dueDate={claim.dueDate} />}
+      {timed && <Deadline claim={claim} />}
       {step === 'documents' && <Request request={claim.request} />}
       {step === 'documents' && canAct && (
         <Button

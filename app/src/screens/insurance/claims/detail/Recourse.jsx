@@ -56,7 +56,7 @@ const Recourse = ({ claim: { id, appeal, appealBy, regulator }, canAct }) => {
         <Pairs items={[{ label: t('appeal.youWrote'), value: appeal.text, wide: true }]} />
       )}
       <Reason reason={appeal?.reason} brief />
-      {Boolean(appealBy) && (
+      {Boolean(appealBy) && canAct && (
         <>
           <Text>{t('payout.appealBy', { date: date(appealBy) })}</Text>
           <Button

@@ -14,10 +14,10 @@ import ControlField from '../../../../components/form/ControlField';
 import DatePicker from '../../../../components/form/DatePicker';
 import Select from '../../../../components/form/Select';
 import TextField from '../../../../components/form/TextField';
+import { askForCall } from '../../../../components/records/askForCall';
 import { useFamily } from '../../../../hooks/useFamily';
 import { useText } from '../../../../hooks/useText';
 import { confirm } from '../../../../services/confirm';
-import CallbackButton from '../components/CallbackButton';
 import Checklist from '../components/Checklist';
 import ReceiptPicker from '../components/ReceiptPicker';
 import SendBar from '../components/SendBar';
@@ -46,7 +46,7 @@ const NEAR_CURRENCIES = [
 const PRICE = joi.object({ amount: field.money(), currency: field.currency() });
 
 const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
-  const { t, local, money } = useText();
+  const { t, local, money, percent } = useText();
   const { members, memberOf, insurer, today } = useFamily();
   const [defaultValues] = useState(start);
   const [visit, setVisit] = useState(defaultValues);
@@ -141,9 +141,8 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
           <Notice
             tone="error"
             message={t('filing.lapsed', { name: local(memberOf(values.memberId), 'fullName') })}
-          >
-            <CallbackButton about="topic=cover" />
-          </Notice>
+            action={askForCall(t, { topic: 'cover' })}
+          />
         )}
         <ControlField
           as={DatePicker}
@@ -164,7 +163,7 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
                 label: local(one),
                 hint: t('filing.benefitHint', {
                   amount: money(one.remaining, one.currency),
-                  percent: one.copayPct,
+                  percent: percent(one.copayPct),
                 }),
               })),
               { value: UNSURE, label: t('filing.unsure'), hint: t('filing.unsureHint') },

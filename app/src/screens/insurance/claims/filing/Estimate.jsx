@@ -24,7 +24,7 @@ function estimateOf(bill, benefit) {
 }
 
 const Estimate = ({ amount, currency, benefit, rate }) => {
-  const { t, money } = useText();
+  const { t, money, percent } = useText();
   const foreign = currency !== benefit.currency;
   const estimate =
     (!foreign || rate) && estimateOf({ amount, currency, rate: foreign ? rate : '1' }, benefit);
@@ -41,7 +41,7 @@ const Estimate = ({ amount, currency, benefit, rate }) => {
         <Text>
           {t('filing.noRate', {
             currency: benefit.currency,
-            percent: benefit.copayPct,
+            percent: percent(benefit.copayPct),
             amount: money(benefit.remaining, benefit.currency),
           })}
         </Text>

@@ -10,7 +10,7 @@ import { LISTS } from '../../preApprovals/lists';
 
 /** Offers the patient's pre-approvals that were valid on the service date, and warns without one. */
 const PreApprovalField = ({ form, name, label, needed }) => {
-  const { t, local } = useText();
+  const { t, local, list } = useText();
   const [memberId, serviceDate, linked] = useWatch({
     control: form.control,
     name: ['memberId', 'serviceDate', name],
@@ -24,7 +24,7 @@ const PreApprovalField = ({ form, name, label, needed }) => {
     .map(one => ({
       value: one.id,
       label: `${local(one, 'providerName')} · ${leftToRight(one.reference)}`,
-      hint: one.services.join(t('filing.comma')),
+      hint: list(one.lines.map(line => local(line, 'service'))),
     }));
   return (
     <>

@@ -30,7 +30,7 @@ export default {
       },
       verifyBank: {
         en: 'We verify your bank account, then pay you.',
-        ar: 'نوثّق حسابك البنكي ثم نحوّل لك المبلغ.',
+        ar: 'نتحقق من حسابك البنكي ثم نحوّل لك المبلغ.',
       },
       pay: { en: 'We transfer the money to your account.', ar: 'نحوّل المبلغ إلى حسابك.' },
       payProvider: { en: 'We pay the provider directly.', ar: 'ندفع لمقدم الخدمة مباشرة.' },
@@ -52,7 +52,7 @@ export default {
     },
     dueToday: { en: 'The decision is due today.', ar: 'موعد القرار اليوم.' },
     overdue: {
-      en: 'We owed you a decision on {{date}}. We are sorry. Ask for a callback and we will chase it.',
+      en: 'We owed you a decision on {{date}}. We are sorry. Request a callback and we will chase it.',
       ar: 'كان موعد القرار {{date}}، ونعتذر عن التأخير. اطلب اتصالًا لنتابعها لك.',
     },
     closesOn: {
@@ -61,15 +61,13 @@ export default {
     },
     addDocuments: { en: 'Add documents', ar: 'أضف المستندات' },
     fixBank: { en: 'Update bank details', ar: 'حدّث البيانات البنكية' },
-    pdf: { en: 'Open and share as PDF', ar: 'افتح البيان وشاركه PDF' },
+    pdf: { en: 'Open and share as PDF', ar: 'افتح البيان بصيغة PDF' },
     preApproval: { en: 'Pre-approval', ar: 'الموافقة المسبقة' },
-    callback: { en: 'Ask for a callback', ar: 'اطلب اتصالًا' },
     payment: {
       paid: { en: 'Transfer made', ar: 'تم التحويل' },
       batched: { en: 'Transfer on its way', ar: 'الحوالة في الطريق' },
       returned: { en: 'Transfer returned', ar: 'حوالة مرتجعة' },
     },
-    history: { en: 'Timeline', ar: 'سجل المطالبة' },
     event: {
       submitted: { en: 'We received the claim', ar: 'استلمنا المطالبة' },
       in_review: { en: 'Review started', ar: 'بدأت المراجعة' },

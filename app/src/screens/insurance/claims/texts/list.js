@@ -32,7 +32,7 @@ export default {
       rejected: { en: 'Rejected', ar: 'مرفوضة' },
     },
     of: { en: 'of {{amount}}', ar: 'من {{amount}}' },
-    due: { en: 'Due {{date}}', ar: 'القرار بحلول {{date}}' },
+    due: { en: 'Decision by {{date}}', ar: 'القرار بحلول {{date}}' },
     overdue: { en: 'Overdue', ar: 'متأخرة' },
     underAppeal: { en: 'Under appeal', ar: 'قيد الاعتراض' },
     draftSaved: { en: 'Saved {{when}}', ar: 'حُفظت {{when}}' },
