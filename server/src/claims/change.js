@@ -1,10 +1,9 @@
 import { toMajor } from '@rafiq/rules/common/money';
-import { sql } from 'kysely';
 import { json } from '../core/db/sql.js';
 import { runHooks } from '../core/hooks.js';
+import { ownerOf } from '../members/queries.js';
 
-/** The user whose family a claim's member is in today. */
-export const OWNER = sql`(select user_id from members where id = claims.member_id)`.as('userId');
+export const OWNER = ownerOf('claims');
 
 /** Fields as their columns take them. */
 export const toColumns = fields =>

@@ -99,6 +99,17 @@ test('a short list comes whole or in the pages asked for, and a large limit is c
   }
 });
 
+test('the order of fields, the case of an id and a JSON type without a body change nothing', async () => {
+  const family = await server.family();
+  const key = { 'idempotency-key': 'reordered' };
+  const booked = await family.post('/callbacks', { topic: 'other', phone: family.phone }, key);
+  const again = await family.post('/callbacks', { phone: family.phone, topic: 'other' }, key);
+  assert.deepEqual(again, booked);
+  const path = `/callbacks/${booked.id.toUpperCase()}/cancel`;
+  const cancelled = await family.post(path, undefined, { 'content-type': 'application/json' });
+  assert.equal(cancelled.outcome, 'cancelled');
+});
+
 test('the demo’s error switch fails members’ routes and spares its own', async () => {
   const family = await server.family();
   await server.anonymous.post('/demo/faults', { errorRate: 1 });

@@ -6,6 +6,7 @@ import { badFields, conflict, Refusal } from './errors.js';
 import { subjectOf, subjectsRead } from './subjects.js';
 import { write } from './write.js';
 
+const LARGE_BODY = 8 * 1024;
 const MOST_DEPTH = 64;
 
 // A file, as a Buffer or a stream, is not looked into.
@@ -34,11 +35,17 @@ function validated(operation, ctx, input) {
   return parts;
 }
 
-/** `text` is a JSON body as it came, which spares writing a large one out again. */
+const withSortedKeys = (name, value) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+/** The order of fields does not count, except in a large JSON body, whose `text` is taken as it came. */
 function fingerprintOf({ crypto, params, uploads = [] }, action, { body, text }) {
   const digests = uploads.map(({ bytes }) => createHash('sha256').update(bytes).digest('hex'));
   const request = JSON.stringify([action, params, digests]);
-  return crypto.hash(`request ${request}`, text ?? JSON.stringify(body ?? null));
+  const content = text?.length > LARGE_BODY ? text : JSON.stringify(body ?? null, withSortedKeys);
+  return crypto.hash(`request ${request}`, content);
 }
 
 /** Takes the key for this write, or waits for the write that has it and gives that one's answer. */

@@ -1,6 +1,7 @@
 import { foldIdentifier } from '@rafiq/rules/common/input';
 import { ID_PATTERN } from '@rafiq/rules/common/schema';
 import { isReadOnly } from '@rafiq/rules/members/cover';
+import { sql } from 'kysely';
 import { anyOf } from '../core/db/sql.js';
 import { badField } from '../core/errors.js';
 
@@ -21,6 +22,10 @@ const COLUMNS = [
 
 export const selectMembers = db => db.selectFrom('members').select(COLUMNS);
 
+/** Selects as `userId` the user whose family the member of a `table` row is in today. */
+export const ownerOf = table =>
+  sql`(select user_id from members where id = ${sql.ref(`${table}.memberId`)})`.as('userId');
+
 export const presentMember = (member, today) => ({
   ...member,
   readOnly: isReadOnly(member, today),
@@ -39,7 +44,7 @@ export async function familyOf({ db, actor, today }) {
 
 /** The member that staff name in a `memberId` field, by id or by membership number. */
 export async function memberNamed(db, memberId) {
-  const isId = ID_PATTERN.test(memberId);
+  const isId = ID_PATTERN.test(memberId.toLowerCase());
   const member = await selectMembers(db)
     .where(isId ? 'id' : 'memberKey', '=', isId ? memberId : foldIdentifier(memberId))
     .executeTakeFirst();

@@ -1,14 +1,11 @@
 import { isUsedUp } from '@rafiq/rules/preApprovals/lines';
 import { statusOn } from '@rafiq/rules/preApprovals/state';
-import { sql } from 'kysely';
 import { json } from '../core/db/sql.js';
+import { ownerOf } from '../members/queries.js';
 
 export const NOT_WAITING = { waitingSince: null, infoRequest: null };
 
-/** The user whose family the member is in today. */
-export const OWNER = sql`(select user_id from members where id = pre_approvals.member_id)`.as(
-  'userId',
-);
+export const OWNER = ownerOf('preApprovals');
 
 export const selectPreApprovals = db => db.selectFrom('preApprovals').selectAll();
 

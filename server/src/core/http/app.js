@@ -43,7 +43,9 @@ export async function mountApi(app, services) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => {
     request.text = text;
-    parseJson(request, text, done);
+    // Many clients name this type on every request, with a body or without.
+    if (text) parseJson(request, text, done);
+    else done();
   });
   app.addHook('onRequest', (request, reply, done) => {
     // The app sets its countdowns by this, so a phone with a wrong clock still shows true ones.

@@ -9,6 +9,15 @@ import { readMultipart } from './uploads.js';
 
 const PLAIN_PARAM = /^[\w.-]+$/;
 
+/** Some systems write their UUIDs in capitals. */
+const withPlainIds = params =>
+  Object.fromEntries(
+    Object.entries(params).map(([name, value]) => {
+      const lower = value.toLowerCase();
+      return [name, ID_PATTERN.test(lower) ? lower : value];
+    }),
+  );
+
 /** A path names things in plain characters, and a parameter such as `:userId` holds an id. */
 const namesNothing = params =>
   Object.entries(params).some(
@@ -28,7 +37,8 @@ async function authenticate(services, { access }, request) {
 }
 
 async function answer(services, operation, request, reply) {
-  if (namesNothing(request.params)) throw notFound();
+  const params = withPlainIds(request.params);
+  if (namesNothing(params)) throw notFound();
   const key = request.headers['idempotency-key'];
   if (key?.length > 200) throw badField('Idempotency-Key', 'tooLong', { limit: 200 });
   const { body, uploads } = operation.upload
@@ -37,7 +47,7 @@ async function answer(services, operation, request, reply) {
   const ctx = createContext(services, {
     actor: request.actor,
     language: languageOf(request.headers['accept-language']),
-    params: request.params,
+    params,
     uploads,
     request,
   });
