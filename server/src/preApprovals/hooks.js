@@ -1,7 +1,7 @@
 import { GRANTED } from '@rafiq/rules/claims/moves';
 import { Problem } from '@rafiq/rules/common/problem';
 import { drawnBy, lineNamed, withUse } from '@rafiq/rules/preApprovals/lines';
-import { coversDate } from '@rafiq/rules/preApprovals/state';
+import { coversDate, statusOn } from '@rafiq/rules/preApprovals/state';
 import { sql } from 'kysely';
 import { json } from '../core/db/sql.js';
 import { badField } from '../core/errors.js';
@@ -46,6 +46,16 @@ async function moveUse(ctx, preApproval, claim, drawn, sign) {
   await change(ctx, preApproval, { lines: withUse(preApproval.lines, drawn, sign) }, step);
 }
 
+/** A pre-approval's screen lists its claims, so it hears of their changes. */
+function announceClaim(ctx, preApproval, { userId }) {
+  const { id, memberId } = preApproval;
+  ctx.emit(userId, 'preApproval.updated', {
+    id,
+    memberId,
+    status: statusOn(preApproval, ctx.today),
+  });
+}
+
 /** Keeps the link, and draws quantities down for as long as the claim stands granted. */
 async function claimChanged(ctx, claim, before) {
   if (!claim.preApprovalId && !before?.preApprovalId) return;
@@ -55,6 +65,10 @@ async function claimChanged(ctx, claim, before) {
     link?.preApprovalId === claim.preApprovalId &&
     json(before?.preApprovalLines) === json(claim.preApprovalLines);
   let drawn = link?.drawn;
+  // Payments come this way, and batches would deadlock if each locked its claims' pre-approvals.
+  if (isSame && Boolean(drawn) === draws) {
+    return announceClaim(ctx, await byId(ctx, claim.preApprovalId).executeTakeFirst(), claim);
+  }
   if (drawn && !(draws && isSame)) {
     await moveUse(ctx, await lockById(ctx, link.preApprovalId), claim, drawn, -1);
     drawn = null;
@@ -66,10 +80,7 @@ async function claimChanged(ctx, claim, before) {
   if (draws && !drawn) {
     drawn = drawnFrom(preApproval, claim);
     await moveUse(ctx, preApproval, claim, drawn, 1);
-  } else {
-    const { id, memberId, status } = preApproval;
-    ctx.emit(claim.userId, 'preApproval.updated', { id, memberId, status });
-  }
+  } else announceClaim(ctx, preApproval, claim);
   await ctx.db
     .insertInto('preApprovalClaims')
     .values({ claimId: claim.id, preApprovalId: preApproval.id, drawn: drawn && json(drawn) })
