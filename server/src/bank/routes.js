@@ -58,7 +58,7 @@ export default [
     ],
     access: staff(['claims']),
     body: joi.object({
-      status: field.oneOf(['verified', 'rejected']).required(),
+      status: field.oneOf(['verified', 'rejected', 'pending']).required(),
       iban: ibanField().required(),
     }),
     handler: async ctx =>

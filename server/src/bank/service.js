@@ -66,6 +66,8 @@ export async function reviewBankAccount(ctx, userId, { status, iban }) {
     .returningAll()
     .executeTakeFirst();
   announce(ctx, reviewed);
-  ctx.notify({ userId, topic: 'claims', kind: `bank.${status}`, link: 'rafiq://bank' });
+  if (status !== 'pending') {
+    ctx.notify({ userId, topic: 'claims', kind: `bank.${status}`, link: 'rafiq://bank' });
+  }
   return reviewed;
 }

@@ -14,7 +14,7 @@ export default {
   notifications: {
     bank: {
       verified: {
-        title: { en: 'Bank account verified', ar: 'تم توثيق حسابك البنكي' },
+        title: { en: 'Bank account verified', ar: 'تم التحقق من حسابك البنكي' },
         body: {
           en: 'Approved cash claims will be paid to it.',
           ar: 'ستُحوَّل إليه المطالبات النقدية المعتمدة.',

@@ -29,6 +29,10 @@ test('a bank change holds payment until it is verified', async () => {
   assert.equal((await tryMove(staff, claim, 'paid')).body.error.code, 'accountUnverified');
   assert.equal((await staff.request('POST', BATCHES, {})).body.error.code, 'nothingOwed');
   await family.verify(OTHER_IBAN);
+  const hold = { status: 'pending', iban: OTHER_IBAN };
+  await staff.post(`/staff/bank-accounts/${family.userId}/status`, hold);
+  assert.equal((await tryMove(staff, claim, 'paid')).body.error.code, 'accountUnverified');
+  await family.verify(OTHER_IBAN);
   await move(staff, claim, 'paid', { paymentRef: 'FT-1' });
   const detail = await family.claim(claim);
   const [{ paymentRef, maskedIban, amount }] = detail.payments;
