@@ -12,7 +12,7 @@ export const STATUSES = [
 export const UNDER_REVIEW = ['submitted', 'in_review'];
 export const UNDECIDED = [...UNDER_REVIEW, 'info_needed'];
 export const GRANTED = ['approved', 'partially_approved'];
-export const DECISIONS = [...GRANTED, 'rejected'];
+const DECISIONS = [...GRANTED, 'rejected'];
 
 const MOVES = [
   { kind: 'file', from: ['draft'], to: ['submitted'] },

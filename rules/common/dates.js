@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 const LOCALES = { ar, en: enGB };
 
-export const DATE_PATTERNS = {
+const DATE_PATTERNS = {
   date: 'd MMMM yyyy',
   shortDate: 'd MMM yyyy',
   day: 'EEEE d MMMM',

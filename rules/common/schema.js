@@ -7,7 +7,7 @@ import { Problem } from './problem.js';
 
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const UNSTORABLE = /\0|\p{Surrogate}/u;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+export const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 /** Joi whose numbers may be typed in Arabic digits and whose strings can all be stored. */
 export const joi = Joi.extend(

@@ -1,7 +1,7 @@
 import { Problem } from '../common/problem.js';
 import { field, joi } from '../common/schema.js';
 
-export const FIELD_TYPES = ['text', 'number', 'date', 'choice', 'yesNo'];
+const FIELD_TYPES = ['text', 'number', 'date', 'choice', 'yesNo'];
 export const MAX_ANSWER_LENGTH = 2000;
 
 const onlyFor = (type, schema) =>

@@ -20,7 +20,7 @@ export const REASONS = {
       ar: 'بعض بنود الفاتورة لا تشملها هذه المنفعة.',
     },
     action: {
-      en: 'Ask for a callback and we will go through the bill with you.',
+      en: 'Request a callback and we will go through the bill with you.',
       ar: 'اطلب اتصالًا لنراجع معك بنود الفاتورة.',
     },
   },
@@ -97,7 +97,7 @@ export const REASONS = {
       ar: 'لم تكن فترة الانتظار لهذه المنفعة قد انتهت في ذلك التاريخ.',
     },
     action: {
-      en: 'Ask for a callback to learn when the benefit starts.',
+      en: 'Request a callback to learn when the benefit starts.',
       ar: 'اطلب اتصالًا لمعرفة موعد بدء المنفعة.',
     },
   },
@@ -156,7 +156,7 @@ export const REASONS = {
     uses: BOTH,
     text: { en: 'Our reviewer did not accept this.', ar: 'لم يوافق المراجع على هذا الطلب.' },
     action: {
-      en: 'Ask for a callback and we will explain why.',
+      en: 'Request a callback and we will explain why.',
       ar: 'اطلب اتصالًا لنشرح لك السبب.',
     },
   },
@@ -179,7 +179,7 @@ export const REASONS = {
     },
     action: {
       en: 'Update your bank details. We pay again once they are verified.',
-      ar: 'حدّث بياناتك البنكية، وسنعيد التحويل بعد توثيقها.',
+      ar: 'حدّث بياناتك البنكية، وسنعيد التحويل بعد التحقق منها.',
     },
   },
   bank_fault: {

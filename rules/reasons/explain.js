@@ -2,7 +2,7 @@ import { field } from '../common/schema.js';
 import { REASONS } from './catalogue.js';
 
 const ASK_US = {
-  en: 'If this is not clear, ask for a callback and we will explain.',
+  en: 'If this is not clear, request a callback and we will explain.',
   ar: 'إن لم يكن السبب واضحًا فاطلب اتصالًا لنشرحه لك.',
 };
 

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, isCalendarDate } from '../common/calendar.js';
 import { foldDigits } from '../common/input.js';
 import { Problem } from '../common/problem.js';
-import { ID_PATTERN } from '../common/schema.js';
+import { ID_PATTERN, INSTANT } from '../common/schema.js';
 import { VITALS, VITAL_KINDS, shownIn, toBase } from './kinds.js';
 
 /**
@@ -23,7 +23,6 @@ const CLOCK_SKEW = 15 * MINUTE;
 const EARLIEST = Date.UTC(2000, 0, 1);
 /** The most that home glucose meters show, in mmol/L. */
 export const HOME_METER_LIMIT = 33.4;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 const UUID = new RegExp(ID_PATTERN, 'i');
 export const EXTERNAL_ID = /^[ -~]{1,200}$/;
 

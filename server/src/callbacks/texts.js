@@ -42,7 +42,7 @@ export default {
         title: { en: 'Your call has a new time', ar: 'تغيّر موعد اتصالك' },
         body: {
           en: 'The time that you chose offline was gone, so request {{reference}} has the next free one.',
-          ar: 'لم يعد الوقت الذي اخترته دون إنترنت متاحًا، فحجزنا للطلب {{reference}} أقرب وقت بعده.',
+          ar: 'لم يعد الوقت الذي اخترته دون اتصال متاحًا، فحجزنا للطلب {{reference}} أقرب وقت بعده.',
         },
       },
       noAnswer: {

@@ -5,7 +5,7 @@ export default {
       ar: 'أضف بياناتك البنكية أولًا لنتمكن من الدفع لك.',
     },
     noActivePolicy: {
-      en: 'The patient has no active policy. Ask for a callback and we will help.',
+      en: 'The patient has no active policy. Request a callback and we will help.',
       ar: 'ليس للمريض وثيقة سارية. اطلب اتصالًا لنساعدك.',
     },
     benefitRequired: {

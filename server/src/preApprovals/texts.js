@@ -177,7 +177,7 @@ export default {
     requested: { en: 'Requested', ar: 'المطلوب' },
     approved: { en: 'Approved', ar: 'المعتمد' },
     used: { en: 'Used', ar: 'المستخدم' },
-    copay: { en: 'Copay', ar: 'نسبة التحمل' },
+    copay: { en: 'Copay', ar: 'نسبة التحمّل' },
     notApproved: { en: 'What was not approved, and why', ar: 'ما لم يُعتمد وسببه' },
     terms: {
       en: 'This letter shows the approval as it stood on the day of issue. It applies to this patient and provider, while the policy is in force and within its limits. Quote the reference on the claim.',

@@ -1,7 +1,7 @@
 import { Problem } from '@rafiq/rules/common/problem';
 
 export const PDF = 'application/pdf';
-export const MAX_MEGAPIXELS = 64;
+const MAX_MEGAPIXELS = 64;
 
 const IMAGE = /^image\/(jpeg|png|webp|gif|tiff|avif|hei[cf](-sequence)?)$/;
 
