@@ -59,6 +59,9 @@ export const newAlert = ({ kind, severity, facts }, at, now) => ({
   facts,
 });
 
+/** The time that an alert was raised for, which `startedAt` may have left. */
+export const keyTimeOf = ({ key }) => Number(key.split(':')[2]);
+
 /** When an alert goes to the care team unless acknowledged first, or null if it never does. */
 export const escalatesAt = ({ severity, facts, raisedAt, acknowledgedAt }) =>
   severity === 'urgent' && !facts.late && acknowledgedAt == null ? raisedAt + ESCALATE_AFTER : null;

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '../common/calendar.js';
-import { EPISODE_GAP, newAlert, rank } from './alerts.js';
+import { EPISODE_GAP, keyTimeOf, newAlert, rank } from './alerts.js';
 import { baseUnit } from './kinds.js';
 import { IN_RANGE, SENSOR_GAP, THRESHOLD_RULES, childPulseRange } from './thresholds.js';
 
@@ -56,7 +56,12 @@ class Episodes {
     this.alerts = alerts
       .filter(alert => alert.kind === rule.kind)
       .map(alert => ({ ...alert }))
-      .sort((a, b) => a.startedAt - b.startedAt || rank(a.severity) - rank(b.severity));
+      .sort(
+        (a, b) =>
+          a.startedAt - b.startedAt ||
+          rank(a.severity) - rank(b.severity) ||
+          a.raisedAt - b.raisedAt,
+      );
     this.raised = new Set();
     this.changed = new Set();
   }
@@ -70,14 +75,14 @@ class Episodes {
       : undefined;
   }
 
-  raise(verdict, facts) {
+  raise(verdict, facts, at = verdict.reading.at) {
     const { severity, reading } = verdict;
     const seed = {
       kind: this.rule.kind,
       severity,
       facts: { count: 0, usual: this.usual, ...facts },
     };
-    const fresh = newAlert(seed, reading.at, this.now);
+    const fresh = newAlert(seed, at, this.now);
     const same = this.alerts.find(alert => alert.key === fresh.key);
     if (!same) {
       const next = this.alerts.findIndex(alert => alert.startedAt > reading.at);
@@ -118,7 +123,9 @@ class Episodes {
     );
     if (following && !running) return this.extend(following, verdict);
     this.end(at);
-    return this.raise(verdict);
+    // Two readings may be entered with one time, and the second's alert needs a key of its own.
+    const isTied = running?.severity === verdict.severity && running.startedAt === at;
+    return this.raise(verdict, undefined, isTied ? keyTimeOf(running) + 1 : at);
   }
 
   takeLate(hits) {

@@ -54,6 +54,13 @@ test('a later sensor reading hides neither a finger-prick after acknowledgement 
   assert.equal(count(taken('glucose', 2.9, 18)), 1);
 });
 
+test('a worse reading entered with the same time as an acknowledged one is a new alert', () => {
+  const alerts = acknowledged(review([taken('bp', [182, 95], 5)]), 4);
+  const [first, second] = review([taken('bp', [220, 125], 5)], alerts);
+  assert.deepEqual([first.facts.value, second.facts.value], [182, 220]);
+  assert.notEqual(escalatesAt(second), null);
+});
+
 test('late dangers make one alert per kind over a sync’s pages, and never escalate', () => {
   const page = days =>
     days.flatMap(day => [taken('spo2', 85, day * A_DAY), taken('spo2', 97, day * A_DAY - 5)]);

@@ -1,4 +1,4 @@
-import { ALERT_KINDS, escalatesAt } from './alerts.js';
+import { ALERT_KINDS, escalatesAt, keyTimeOf } from './alerts.js';
 import { alertId } from './ids.js';
 
 // The rules count time in milliseconds; the API and the database write it out.
@@ -16,8 +16,7 @@ export function alertRecord(memberId, { raisedAt, ...alert }) {
     handledAt: null,
     ...alert,
     ...timesOf(alert, written),
-    // A key ends with the time that the alert was raised for, which `startedAt` may have left.
-    id: alertId(memberId, alert, Number(alert.key.split(':')[2])),
+    id: alertId(memberId, alert, keyTimeOf(alert)),
     memberId,
     vital: ALERT_KINDS[alert.kind].vital,
     createdAt: written(raisedAt),
