@@ -48,4 +48,9 @@ test('a file of provider claims is filed, then brought forward and never back', 
   );
   const { items } = await family.get('/claims');
   assert.deepEqual(items.map(({ approvedAmount }) => approvedAmount).sort(), [0, 720]);
+
+  const { id } = items.find(({ status }) => status === 'paid');
+  await staff.post(`/staff/claims/${id}/status`, { status: 'partially_approved' });
+  assert.deepEqual(counts(await load(paid)), [0, 0, 1], 'a returned transfer stays owed');
+  assert.deepEqual(counts(await load({ ...paid, paymentRef: 'T2' })), [0, 1, 0]);
 });

@@ -1,6 +1,7 @@
 import { GRANTED } from '@rafiq/rules/claims/moves';
 import { convert } from '@rafiq/rules/claims/payout';
 import { formatMoney, toMajor } from '@rafiq/rules/common/money';
+import { paymentsOf } from '../claims/ledger.js';
 import { setClaimStatus } from '../claims/status.js';
 import { badField } from '../core/errors.js';
 
@@ -51,5 +52,9 @@ export async function settleClaim(ctx, stored, wanted) {
   }
   if (payable !== undefined) checkPayout(ctx, claim, payable);
   if (status !== 'paid' || !GRANTED.includes(claim.status)) return claim;
-  return setClaimStatus(ctx, claim, { status, paymentRef });
+  const payments = await paymentsOf(ctx.db, [claim.id]);
+  const cameBack = payments.some(
+    sent => sent.status === 'returned' && sent.paymentRef === (paymentRef ?? null),
+  );
+  return cameBack ? claim : setClaimStatus(ctx, claim, { status, paymentRef });
 }
