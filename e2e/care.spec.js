@@ -63,6 +63,23 @@ test('acceptance 7: Join is disabled 30 minutes before; at 10 the call opens, fo
   await seesVideo(callOf(app));
 });
 
+test('a dependent’s upcoming appointment opens offline', async ({ app, server }) => {
+  const family = await server.family();
+  const slot = await slotIn(server, 7 * 60, 'home', 'vaccination');
+  await family.post('/appointments', {
+    memberId: family.child.id,
+    slotId: slot.id,
+    mode: 'home',
+    service: 'vaccination',
+    address: '9 Dune Lane',
+  });
+  await app.signIn(family);
+  await app.settled();
+  await app.offline();
+  await app.open(`appointments?memberId=${family.child.id}`);
+  await app.see('9 Dune Lane');
+});
+
 test('a home vaccination needs an address and a connection, loses its slot to a rival, and is cancelled', async ({
   app,
   server,

@@ -9,6 +9,16 @@ const pdf = (name, size) => ({
   buffer: Buffer.alloc(size, 'x'),
 });
 
+test('acceptance 1: a new account’s Home shows its card and “No claims yet”', async ({
+  app,
+  server,
+}) => {
+  const family = await server.family();
+  await app.signIn(family);
+  await app.see(family.principal.memberNo);
+  await app.see('No claims yet');
+});
+
 test('acceptance 2: a cash claim without bank details is blocked and routed to them', async ({
   app,
   server,

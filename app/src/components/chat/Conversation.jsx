@@ -67,9 +67,11 @@ const Conversation = ({ thread, intro, placeholder, barred, onLink = followLink 
         ) : (
           intro(send)
         )}
-        <Loaded query={query} rows={2}>
-          {() => null}
-        </Loaded>
+        {query.error?.status !== 0 && (
+          <Loaded query={query} rows={2}>
+            {() => null}
+          </Loaded>
+        )}
         {messages.map((message, index) => (
           <Stack
             key={message.id}

@@ -19,17 +19,13 @@ const IOS_LOCALES = { ar: 'ar@calendar=gregorian;numbers=latn', en: 'en_GB@calen
 const Dialog = ({ label, start, onChoose, onClose, ...picker }) => {
   const { t, language } = useText();
   const [value, setValue] = useState(start);
+  // Android's dialog opens afresh whenever its handlers change.
+  const [android] = useState(() => ({
+    onValueChange: (_, chosen) => onChoose(chosen),
+    onDismiss: onClose,
+  }));
   if (Platform.OS === 'android') {
-    const choose = (_, chosen) => onChoose(chosen);
-    return (
-      <DateTimePicker
-        is24Hour
-        value={value}
-        onValueChange={choose}
-        onDismiss={onClose}
-        {...picker}
-      />
-    );
+    return <DateTimePicker is24Hour value={value} {...android} {...picker} />;
   }
   return (
     <Sheet title={label} onClose={onClose}>

@@ -26,4 +26,6 @@ export default {
     },
   ],
   live: { 'appointment.updated': ['/appointments', '/slots'] },
+  offline: ({ member, loadList }) =>
+    loadList('/appointments', { memberId: member.id, when: 'upcoming' }),
 };

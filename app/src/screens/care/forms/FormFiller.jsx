@@ -63,11 +63,9 @@ const FormFiller = ({ assigned, answers, unsent, header, onSending, children }) 
     toast.outcome(outcome, t('forms.submitted'));
   }
 
+  const draft = <Button grow kind="tinted" title={t('forms.saveDraft')} onPress={saveDraft} />;
   const footer = (
-    <>
-      <SubmitButton form={form} title={t('forms.submit')} onSubmit={send} />
-      <Button small kind="plain" title={t('forms.saveDraft')} onPress={saveDraft} />
-    </>
+    <SubmitButton form={form} title={t('forms.submit')} onSubmit={send} beside={draft} />
   );
 
   return (

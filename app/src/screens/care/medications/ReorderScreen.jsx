@@ -16,6 +16,7 @@ import TextField from '../../../components/form/TextField';
 import Tiles from '../../../components/form/Tiles';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
+import { useFamily } from '../../../hooks/useFamily';
 import { useText } from '../../../hooks/useText';
 import PharmacyPicker from './components/PharmacyPicker';
 import { useMedications } from './useMedications';
@@ -24,6 +25,7 @@ const FULFILMENTS = { delivery: 'truck-delivery-outline', pickup: 'store-outline
 
 const ReorderScreen = ({ navigation, route: { params } }) => {
   const { t, local, money } = useText();
+  const { memberOf } = useFamily();
   const { medications } = useMedications();
   const [medication] = useState(() => medications.find(({ id }) => id === params.id));
   // However often it is sent, this screen's order is one order.
@@ -47,6 +49,7 @@ const ReorderScreen = ({ navigation, route: { params } }) => {
   return (
     <Screen
       title={t('orders.reorder')}
+      subtitle={local(memberOf(medication.memberId), 'fullName')}
       footer={<SubmitButton form={form} title={t('orders.place')} onSubmit={place} />}
     >
       <Card>

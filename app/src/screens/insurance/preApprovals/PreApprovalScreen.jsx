@@ -98,12 +98,13 @@ const Details = ({ preApproval }) => {
 };
 
 const PreApprovalScreen = ({ route }) => {
-  const { t } = useText();
+  const { t, local } = useText();
   const query = usePreApproval(route.params.id);
+  const patient = useFamily().memberOf(query.data?.memberId);
   return (
     <Screen
       title={t('preApprovals.one')}
-      subtitle={query.data && leftToRight(query.data.reference)}
+      subtitle={patient && `${leftToRight(query.data.reference)} · ${local(patient, 'fullName')}`}
       query={query}
     >
       {preApproval => <Details key={preApproval.id} preApproval={preApproval} />}

@@ -1,8 +1,6 @@
 import { LANGUAGES } from '@rafiq/rules/common/translations';
 import { MUTABLE_TOPICS, UNIT_CHOICES, withPreferences } from '@rafiq/rules/profile/preferences';
-import { useEffect, useState } from 'react';
 import { chooseLanguage } from '../../../api/account';
-import { onForeground } from '../../../api/sync';
 import { submit, useUnsent } from '../../../api/writes';
 import Card from '../../../components/common/Card';
 import Icon from '../../../components/common/Icon';
@@ -16,6 +14,7 @@ import Toggle from '../../../components/form/Toggle';
 import NotSent from '../../../components/records/NotSent';
 import { messageOf } from '../../../hooks/useAction';
 import { useFamily } from '../../../hooks/useFamily';
+import { usePhoneState } from '../../../hooks/usePhoneState';
 import { useText } from '../../../hooks/useText';
 import { notificationsAllowed } from '../../../services/permissions';
 import { toast } from '../../../services/toast';
@@ -39,20 +38,10 @@ function useChosenPreferences() {
     .reduce((current, { body }) => withPreferences(current, body), me.preferences);
 }
 
-function useNotificationsAllowed() {
-  const [allowed, setAllowed] = useState(true);
-  useEffect(() => {
-    const look = () => notificationsAllowed().then(setAllowed);
-    look();
-    return onForeground(look);
-  }, []);
-  return allowed;
-}
-
 const SettingsScreen = () => {
   const { t, language } = useText();
   const { units, muted = [] } = useChosenPreferences();
-  const allowed = useNotificationsAllowed();
+  const allowed = usePhoneState(notificationsAllowed, true);
   const waiting = useUnsent('preferences').some(({ refusal }) => !refusal);
   const languages = LANGUAGES.map(lng => ({
     value: lng,

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState, Modal } from 'react-native';
+import { AppState } from 'react-native';
 import { signOut } from '../../../api/account';
 import { useSession } from '../../../api/session';
 import Button from '../../../components/common/Button';
@@ -8,6 +8,7 @@ import Text from '../../../components/common/Text';
 import { useText } from '../../../hooks/useText';
 import { recogniseOwner } from '../../../services/biometrics';
 import { usePreferences } from '../../../services/preferences';
+import TopLayer from '../../../services/TopLayer';
 import Splash from '../../auth/Splash';
 
 const LOCK_AFTER = 60_000;
@@ -61,11 +62,11 @@ const LockGate = ({ children }) => {
     <>
       {children}
       {state === 'covered' && (
-        <Modal>
+        <TopLayer>
           <Directed>
             <LockScreen onUnlock={open} />
           </Directed>
-        </Modal>
+        </TopLayer>
       )}
     </>
   );

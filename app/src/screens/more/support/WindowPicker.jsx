@@ -43,8 +43,8 @@ const WindowPicker = ({ label, value, onChange, invalid }) => {
         ]}
       />
       {value ? (
-        <Stack row align="flex-start" gap="sm">
-          <Field grow label={t('callbacks.day')}>
+        <Stack>
+          <Field label={t('callbacks.day')}>
             <Select
               label={t('callbacks.day')}
               options={days.map(({ start }) => ({ value: dayOf(start), label: day(start) }))}
@@ -52,7 +52,7 @@ const WindowPicker = ({ label, value, onChange, invalid }) => {
               onChange={chooseDay}
             />
           </Field>
-          <Field grow label={t('callbacks.time')}>
+          <Field label={t('callbacks.time')}>
             <Select
               label={t('callbacks.time')}
               invalid={invalid}

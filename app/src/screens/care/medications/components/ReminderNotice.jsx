@@ -1,18 +1,12 @@
-import { useEffect, useState } from 'react';
-import { onForeground } from '../../../../api/sync';
 import PermissionNotice from '../../../../components/common/PermissionNotice';
+import { usePhoneState } from '../../../../hooks/usePhoneState';
 import { useText } from '../../../../hooks/useText';
 import { openAlarmSettings, reminderAccess } from '../../../../services/reminders';
 
 /** Says so if the phone will not show reminders, or not on time. */
 const ReminderNotice = () => {
   const { t } = useText();
-  const [access, setAccess] = useState({ shown: true, exact: true });
-  useEffect(() => {
-    const look = () => reminderAccess().then(setAccess);
-    look();
-    return onForeground(look);
-  }, []);
+  const access = usePhoneState(reminderAccess, { shown: true, exact: true });
 
   if (!access.shown)
     return <PermissionNotice title={t('reminders.off')} message={t('reminders.offHint')} />;

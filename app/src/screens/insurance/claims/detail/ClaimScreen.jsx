@@ -103,11 +103,15 @@ const Claim = ({ claim }) => {
 };
 
 const ClaimScreen = ({ route: { params } }) => {
-  const { t } = useText();
+  const { t, local } = useText();
   const { member } = useFamily();
   const query = useClaim(params.id, member.id);
   return (
-    <Screen title={t('claim.title')} query={query}>
+    <Screen
+      title={t('claim.title')}
+      subtitle={query.data && local(query.data.patient, 'fullName')}
+      query={query}
+    >
       {claim => <Claim claim={claim} />}
     </Screen>
   );

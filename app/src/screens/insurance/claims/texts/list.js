@@ -25,7 +25,7 @@ export default {
       provider: { en: 'Provider', ar: 'مقدم الخدمة' },
     },
     group: {
-      reviewing: { en: 'With us', ar: 'لدينا' },
+      reviewing: { en: 'In progress', ar: 'قيد المعالجة' },
       waiting: { en: 'Needs you', ar: 'بانتظارك' },
       approved: { en: 'Approved', ar: 'معتمدة' },
       paid: { en: 'Paid', ar: 'مدفوعة' },
