@@ -25,8 +25,11 @@ export function zoneOffset(timeZone, instant) {
     clocks.set(timeZone, new Intl.DateTimeFormat('en-US', shown));
   }
   const at = Math.floor(new Date(instant) / MINUTE) * MINUTE;
-  const [month, day, year, hour, minute] = clocks.get(timeZone).format(at).match(/\d+/g);
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - at;
+  const text = clocks.get(timeZone).format(at);
+  const [month, day, year, hour, minute] = text.match(/\d+/g);
+  // On an iPhone, the owner's choice of a 12-hour clock can win over `hour12`.
+  const hours = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
+  return Date.UTC(year, month - 1, day, hours, minute) - at;
 }
 
 /** The calendar date that an instant falls on in a zone. */

@@ -30,3 +30,13 @@ test('a skipped time moves on, and a repeated one is its first occurrence', () =
     '2026-10-25T09:00:00.000Z',
   );
 });
+
+test('a phone that insists on a 12-hour clock gives the same offset', t => {
+  const { DateTimeFormat } = Intl;
+  t.mock.method(Intl, 'DateTimeFormat', function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, hour12: true });
+  });
+  for (let hour = 0; hour < 24; hour += 1) {
+    assert.equal(zoneOffset('Asia/Dubai', Date.UTC(2026, 0, 1, hour)), 240 * MINUTE);
+  }
+});
