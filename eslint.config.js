@@ -9,6 +9,30 @@ const SERVER = { group: ['**/server/**'], message: 'Only the server imports the 
 const APP = { group: ['**/app/src/**', '@rafiq/app'], message: 'Only the app imports the app.' };
 const IO = { group: ['node:*', 'react', 'react-native*'], message: 'Rules do no I/O.' };
 const ZONES = { group: ['@date-fns/tz'], message: 'Hermes cannot run it. Use common/calendar.' };
+const NOT_ON_PHONES = { message: 'Phones lack it, or differ from Node and the preview.' };
+const PHONE_ENGINE = {
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ...[
+        'toSorted',
+        'formatToParts',
+        'toLocaleString',
+        'toLocaleDateString',
+        'toLocaleTimeString',
+      ],
+      ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'toBase64', 'fromBase64', 'fromAsync'],
+    ].map(property => ({ property, ...NOT_ON_PHONES })),
+    { object: 'Intl', allowProperties: ['DateTimeFormat', 'PluralRules'], ...NOT_ON_PHONES },
+    { object: 'crypto', allowProperties: ['getRandomValues'], ...NOT_ON_PHONES },
+  ],
+  'no-restricted-globals': [
+    'error',
+    ...['URL', 'Iterator', 'Temporal', 'localStorage', 'ReadableStream', 'WebAssembly'].map(
+      name => ({ name, ...NOT_ON_PHONES }),
+    ),
+  ],
+};
 const TESTS = ['**/*.test.{js,jsx}', '**/__tests__/**', '**/testing/**'];
 
 export default [
@@ -74,5 +98,6 @@ export default [
     ignores: TESTS,
     rules: { ...forbid(SERVER, ZONES), 'no-console': 'error' },
   },
+  { files: ['app/src/**', 'rules/**'], ignores: TESTS, rules: PHONE_ENGINE },
   { files: TESTS.map(pattern => `app/${pattern}`), languageOptions: { globals: globals.jest } },
 ];
