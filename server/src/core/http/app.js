@@ -1,11 +1,9 @@
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { errorBody, notFound, toRefusal } from '../errors.js';
 import { languageOf } from '../i18n.js';
 import { createLimit } from './limits.js';
-import { openApiOptions } from './openapi.js';
 import { addRoute } from './routes.js';
 
 const HEADERS = {
@@ -16,10 +14,18 @@ const HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+// Input is checked with joi, so Fastify need not load its JSON Schema compilers.
+const noCompiler = () => {
+  throw new Error('A route names joi schemas in `query` and `body`, not a JSON Schema');
+};
+
 export const createApp = config =>
   Fastify({
     logger: { level: config.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
+    schemaController: {
+      compilersFactory: { buildValidator: noCompiler, buildSerializer: noCompiler },
+    },
     bodyLimit: 64 * 1024,
     requestTimeout: 10 * 60_000,
     trustProxy: (address, hop) => hop < config.proxyHops,
@@ -55,12 +61,16 @@ export async function mountApi(app, services) {
 
   services.limit = await createLimit(app, services.config);
   await app.register(multipart);
-  await app.register(swagger, openApiOptions);
   for (const feature of services.features) await feature.plugin?.(app, services);
-  for (const { name, routes = [] } of services.features) {
-    for (const route of routes) addRoute(app, services, { ...route, feature: name });
-  }
-  app.get('/openapi.json', () => app.swagger());
+  const operations = services.features.flatMap(({ name, routes = [] }) =>
+    routes.map(route => ({ ...route, feature: name })),
+  );
+  for (const operation of operations) addRoute(app, services, operation);
+  let openApi;
+  app.get('/openapi.json', () => {
+    openApi ??= import('./openapi.js').then(({ describeApi }) => describeApi(operations));
+    return openApi;
+  });
   app.get('/health', async () => {
     await sql`select 1`.execute(services.db);
     return { status: 'ready' };

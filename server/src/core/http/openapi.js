@@ -1,3 +1,6 @@
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+
 const jsonSchemaOf = schema => schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
 
 function bodyOf({ body, upload, file }) {
@@ -28,8 +31,7 @@ function operationSchema(operation) {
   };
 }
 
-/** Options for @fastify/swagger that describe each route from its joi schemas. */
-export const openApiOptions = {
+const OPTIONS = {
   openapi: {
     openapi: '3.1.0',
     info: { title: 'Rafiq', version: '1' },
@@ -40,8 +42,21 @@ export const openApiOptions = {
       },
     },
   },
-  transform: ({ url, route }) => ({
-    url,
-    schema: route.config?.operation ? operationSchema(route.config.operation) : { hide: true },
-  }),
+  transform: ({ url, route }) => ({ url, schema: operationSchema(route.config.operation) }),
 };
+
+/** The OpenAPI document, from each route's joi schemas. It is made on a server that never listens. */
+export async function describeApi(operations) {
+  const app = Fastify();
+  await app.register(swagger, OPTIONS);
+  for (const operation of operations) {
+    app.route({
+      method: operation.method,
+      url: operation.url,
+      config: { operation },
+      handler() {},
+    });
+  }
+  await app.ready();
+  return app.swagger();
+}
