@@ -1,5 +1,7 @@
+import { HOUR } from '@rafiq/rules/common/calendar';
 import { createMemberClient } from '../server/src/demo/client.js';
-import { ACCOUNTS, demoTest as test, expect } from './support/fixtures.js';
+import { seed as seedProviders } from '../server/src/providers/demo.js';
+import { ACCOUNTS, demoTest, expect, test } from './support/fixtures.js';
 
 /** The heading of the screen that a link opens, by the link's first part. */
 const HEADINGS = {
@@ -18,23 +20,56 @@ const HEADINGS = {
   urgent: 'Urgent doctor',
 };
 
-test('each kind of notification opens its screen, on its person', async ({ app, page, server }) => {
-  const family = await createMemberClient(server, 'M2002-1');
+/** Presses one notification of each screen, starting from someone else. Gives those screens. */
+async function pressEachKind(app, family) {
+  const { page } = app;
+  const { items: members } = await family.get('/members');
   const { items } = await family.get('/notifications?limit=200');
   const screenOf = ({ link }) => new URL(link).host;
   const kinds = new Map(items.filter(one => one.link).map(one => [screenOf(one), one]));
-  expect([...kinds.keys()]).toEqual(expect.arrayContaining(['claims', 'pre-approvals', 'alerts']));
-  await app.signIn(ACCOUNTS[1]);
 
   for (const [screen, { link, memberId }] of kinds) {
-    const other = family.members.find(({ id }) => id !== memberId);
+    const other = members.find(({ id }) => id !== memberId);
     await app.open(`home?memberId=${other.id}`);
     await app.control(`Showing ${other.fullName}`).waitFor();
     await page.evaluate(data => globalThis.phone.pressNotification({ data }), { link });
     await expect(page.getByRole('heading').first(), link).toHaveText(HEADINGS[screen]);
     await app.notSee('could not be loaded');
     await app.tap('Back');
-    const shown = family.members.find(({ id }) => id === memberId) ?? other;
+    const shown = members.find(({ id }) => id === memberId) ?? other;
     await expect(app.control(`Showing ${shown.fullName}`), link).toBeVisible();
   }
+  return [...kinds.keys()].sort();
+}
+
+demoTest(
+  'each of the demo’s notifications opens its screen, on its person',
+  async ({ app, server }) => {
+    await app.signIn(ACCOUNTS[1]);
+    const screens = await pressEachKind(app, await createMemberClient(server, 'M2002-1'));
+    expect(screens).toEqual(
+      expect.arrayContaining(['alerts', 'callbacks', 'claims', 'pre-approvals']),
+    );
+  },
+);
+
+test('so do those of an appointment, an urgent call and a consent', async ({ app, server }) => {
+  const { staff } = server;
+  const family = await server.family();
+  const memberId = family.child.id;
+  const visit = { mode: 'in_person', service: 'vaccination' };
+  await seedProviders(server);
+  const start = new Date(server.services.clock.now().getTime() + 5 * HOUR);
+  const slot = await staff.post('/staff/slots', { ...visit, providerId: 'DEMO-2', start });
+  const booked = await family.post('/appointments', { ...visit, memberId, slotId: slot.id });
+  await staff.post(`/staff/appointments/${booked.id}/status`, { status: 'cancelled' });
+  await family.post('/urgent-sessions', { memberId, reason: 'Fever' });
+  await staff.post('/staff/urgent-sessions/next', {});
+  await staff.post('/staff/consents', {
+    memberId: family.son.id,
+    status: 'given',
+    document: 'F-1',
+  });
+  await app.signIn(family);
+  expect(await pressEachKind(app, family)).toEqual(['appointments', 'dependents', 'urgent']);
 });

@@ -38,7 +38,12 @@ const ClaimRow = ({ claim }) => {
       onPress={() => openLink(`rafiq://claims/${id}?memberId=${memberId}`)}
       trailing={false}
     >
-      <Text variant="small">{`${date(claim.serviceDate, 'shortDate')} · ${leftToRight(claim.reference)}`}</Text>
+      <Stack row wrap gap={0} style={styles.facts}>
+        <Text variant="small">{date(claim.serviceDate, 'shortDate')}</Text>
+        <Text variant="small" color="muted">
+          {leftToRight(claim.reference)}
+        </Text>
+      </Stack>
       <Stack row wrap justify="space-between" gap="xs" style={styles.standing}>
         <Pill tone={tone} label={t(`claimStatus.${status}`)} />
         <Text variant="row">
@@ -62,6 +67,7 @@ const ClaimRow = ({ claim }) => {
 };
 
 const styles = StyleSheet.create({
+  facts: { columnGap: space.sm },
   standing: { marginTop: space.xs },
   notes: { flexGrow: 1, flexShrink: 1 },
 });
