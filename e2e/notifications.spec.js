@@ -36,7 +36,9 @@ async function pressEachKind(app, family) {
     await expect(page.getByRole('heading').first(), link).toHaveText(HEADINGS[screen]);
     await app.notSee('could not be loaded');
     await app.tap('Back');
-    const shown = members.find(({ id }) => id === memberId) ?? other;
+    if (memberId) expect(link).toContain(memberId);
+    // A dependent's own page names them in its path, and needs no switch.
+    const shown = members.find(({ id }) => link.includes(`memberId=${id}`)) ?? other;
     await expect(app.control(`Showing ${shown.fullName}`), link).toBeVisible();
   }
   return [...kinds.keys()].sort();
