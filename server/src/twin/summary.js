@@ -59,7 +59,7 @@ function vitalBlocks({ t, say, date, units }, { kind, latest, usual, series: { i
       title,
       series: lines.filter(Boolean),
       band: usual && [shownIn(usual.low, unit), shownIn(usual.high, unit)],
-      formatX: at => date(at),
+      ends: [items[0], items.at(-1)].map(({ at }) => date(Date.parse(at))),
     },
     {
       type: 'pairs',

@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { formatDate } from '@rafiq/rules/common/dates';
-import { localized } from '@rafiq/rules/common/translations';
 import PDFDocument from 'pdfkit';
 import * as textBlocks from './blocks.js';
 import * as figures from './figures.js';
@@ -30,8 +29,7 @@ function drawFrame(sheet, { insurer, date, title, number }) {
   sheet.write(number, TYPE.caption, { ...foot, align: 'end' });
 }
 
-export function drawDocument({ language, config, now, today }, { title, subtitle, blocks }) {
-  const insurer = localized(config, 'insurerName', language);
+export default function drawDocument({ language, insurer, now, today, title, subtitle, blocks }) {
   const doc = new PDFDocument({
     size: 'A4',
     margin: 0,

@@ -49,9 +49,10 @@ function ticksAround(values) {
 
 /**
  * Lines through each series' `points` of `{ x, y }`, with an optional shaded `band` of `[low, high]`.
- * As on clinical charts, x grows to the right in both languages.
+ * `ends` are the labels of the least and the greatest x. As on clinical charts, x grows to the right
+ * in both languages.
  */
-export function chart(sheet, { title, series, band, formatX = String }) {
+export function chart(sheet, { title, series, band, ends = ['', ''] }) {
   const points = series.flatMap(line => line.points);
   if (!points.length) return;
   const { doc } = sheet;
@@ -87,8 +88,8 @@ export function chart(sheet, { title, series, band, formatX = String }) {
   });
 
   sheet.y = top + PLOT.height + 4;
-  label(formatX(xs[0]), xOf(xs[0]), sheet.y, span ? 0 : 0.5);
-  if (span) label(formatX(xs.at(-1)), xOf(xs.at(-1)), sheet.y, 1);
+  label(ends[0], xOf(xs[0]), sheet.y, span ? 0 : 0.5);
+  if (span) label(ends[1], xOf(xs.at(-1)), sheet.y, 1);
   sheet.y += lineHeight(TYPE.caption);
   if (series.length === 1) return;
   const width = WIDTH / Math.max(4, series.length);
