@@ -6,12 +6,15 @@
 /** Any of these puts the emergency number and the urgent doctor first, whatever else was asked. */
 export const EMERGENCIES = [
   'emergency|danger|selfHarm|bleeding',
-  'chest !cover|terms|claim|service',
+  'chest !service',
   'chest|heart pain',
-  'responding unable injury|wife|son|daughter|children|mother|father|newborn|body',
+  'responding unable injury|wife|son|daughter|children|mother|father|newborn|body|someone',
   'living unable',
+  'water injury|responding|unable son|daughter|children|someone',
+  'harmful body|throat !cover|terms|claim|what',
+  'symptom severe head',
   'injury head',
-  'swallowed medicine son|daughter|children|newborn !cover|terms|refill|when',
+  'swallowed medicine son|daughter|children|newborn|someone !cover|terms|refill|when',
   'ingested son|daughter|children|newborn|medicine',
   'blood severe !service',
   'breath unable|pain',

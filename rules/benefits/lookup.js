@@ -2,6 +2,8 @@ import { formsOf, keywordsOf, slipBetween, wordsOf } from '../words/words.js';
 import KINDS from './vocabulary.js';
 
 const MAX_WORDS = 60;
+const LIST_ITEM_WORDS = 3;
+const AND = /(?<!room) (?:and|or|و|او) | (?=و(?:ال|لل)(?!اعاشه))/;
 const FILLER = new Set(
   keywordsOf(`per care treatment service services medical health cover benefit benefits limit general
     annual test tests علاج خدمات حالات طبي طبية رعاية حد تغطية`),
@@ -11,7 +13,9 @@ const formsIn = text => wordsOf(text).slice(0, MAX_WORDS).map(formsOf);
 
 const isWord = (forms, word) => forms.includes(word);
 // Shorter words lie too close to others: "filling" is one slip from "filing".
-const isMistyped = (forms, word) => word.length >= 8 && forms.some(form => slipBetween(form, word));
+// Nor is a word without its last letter a slip: "contact" is not "contacts".
+const isMistyped = (forms, word) =>
+  word.length >= 8 && forms.some(form => !word.startsWith(form) && slipBetween(form, word));
 
 const PHRASES = Object.entries(KINDS)
   .flatMap(([kind, { words }]) => words.split(',').map(text => ({ kind, words: wordsOf(text) })))
@@ -34,11 +38,19 @@ function kindsIn(text, tests = [isWord]) {
   return [...kinds];
 }
 
-function kindsAsked(text) {
-  const kinds = kindsIn(text, [isWord, isMistyped]);
-  const exclusive = kinds.filter(kind => KINDS[kind].exclusive);
+function kindsOfClause(clause, at, clauses) {
+  const named = kindsIn(clause, [isWord, isMistyped]);
+  const kinds = named.filter(kind => !named.some(other => KINDS[other].absorbs?.includes(kind)));
   const exact = kinds.filter(kind => !KINDS[kind].general);
-  return [exclusive, exact].find(found => found.length) ?? kinds;
+  // In a list, a general kind is a subject of its own: "a doctor's visit and medicines".
+  const isListItem = clauses.length > 1 && keywordsOf(clause).length <= LIST_ITEM_WORDS;
+  return { exact: exact.length || !isListItem ? exact : kinds, kinds };
+}
+
+function kindsAsked(text) {
+  const clauses = wordsOf(text).slice(0, MAX_WORDS).join(' ').split(AND).map(kindsOfClause);
+  const [exact, all] = ['exact', 'kinds'].map(key => clauses.flatMap(clause => clause[key]));
+  return [exact.filter(kind => KINDS[kind].exclusive), exact].find(found => found.length) ?? all;
 }
 
 // An insurer has few distinct benefit names, and every question is held against all of them.
@@ -55,17 +67,17 @@ function ofKind(entries, kind) {
   const found = ['name', 'category']
     .map(field => entries.filter(entry => entry[field].includes(kind)))
     .find(list => list.length);
-  return found ?? (KINDS[kind].within ? ofKind(entries, KINDS[kind].within) : []);
+  const { within } = KINDS[kind];
+  if (found || !within) return found ?? [];
+  // "Diagnostic laboratory tests" is no home for an X-ray.
+  const isSibling = other => KINDS[other].within === within && !KINDS[other].general;
+  return ofKind(entries, within).filter(({ name }) => KINDS[kind].general || !name.some(isSibling));
 }
 
-/**
- * The benefits that a word or a whole question names, best first. It gives none rather than a near
- * miss, because a member may act on the answer.
- */
-export function findBenefits(benefits, text) {
+function entriesOf(benefits, text) {
   const asked = formsIn(text);
   const isAsked = word => asked.some(forms => formsOf(word).some(form => forms.includes(form)));
-  const entries = benefits.map(benefit => {
+  return benefits.map(benefit => {
     const names = namesOf(benefit, 'name').map(ownWords);
     const kinds = field => namesOf(benefit, field).flatMap(kindsNamed);
     const name = kinds('name');
@@ -76,6 +88,20 @@ export function findBenefits(benefits, text) {
       share: Math.max(...names.map(words => words.filter(isAsked).length / (words.length || 1))),
     };
   });
+}
+
+/** Whether a text names some care that the table lacks, whatever else it names. */
+export function namesUnlisted(benefits, text) {
+  const entries = entriesOf(benefits, text);
+  return kindsAsked(text).some(kind => !KINDS[kind].general && !ofKind(entries, kind).length);
+}
+
+/**
+ * The benefits that a word or a whole question names, best first. It gives none rather than a near
+ * miss, because a member may act on the answer.
+ */
+export function findBenefits(benefits, text) {
+  const entries = entriesOf(benefits, text);
   const kinds = kindsAsked(text);
   const byKind = kinds.flatMap(kind => ofKind(entries, kind));
   // A benefit that the vocabulary does not know is still found by its own name.

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays } from '@rafiq/rules/common/calendar';
-import { ARABIC, measure, readQuestions } from '../../../bench/assistant/measure.js';
+import { benchFile, measure, readQuestions } from '../../../bench/assistant/measure.js';
 import { needsSamples, samplePath, startTestServer } from '../../testing/server.js';
 import { createContext } from '../core/context.js';
 import knowledge from '../knowledge/index.js';
@@ -203,7 +203,7 @@ async function assertMeasuresUp(file) {
 }
 
 test('nine in ten Arabic questions are answered rightly, and none with a wrong figure', () =>
-  assertMeasuresUp(ARABIC));
+  assertMeasuresUp(benchFile('arabic.csv')));
 
 test('the same holds for the English samples', needsSamples, () =>
   assertMeasuresUp(samplePath('data/questions.csv')),
