@@ -26,16 +26,30 @@ async function startRun({ db, actor, now, query }, kindName) {
   return run.id;
 }
 
-async function stageRows(ctx, kind, file, staged) {
-  const { db, config, query } = ctx;
-  const { id, errors, refused } = staged;
-  let values = [];
-  let rows = 0;
-  const flush = async () => {
-    const batch = json(await kind.stage(ctx, values));
-    values = [];
-    await db.insertInto('importBatches').values({ runId: id, rows: batch }).execute();
+/** Parks batches with the run's progress. One is being stored while the next is read. */
+function batchWriter(ctx, kind, runId) {
+  let storing;
+  return {
+    settled: () => storing,
+    async park(values, progress) {
+      const rows = json(await kind.stage(ctx, values));
+      await storing;
+      storing = ctx.db
+        .with('parked', db => db.insertInto('importBatches').values({ runId, rows }))
+        .updateTable('importRuns')
+        .set(progress)
+        .where('id', '=', runId)
+        .execute();
+      // A failure is thrown by the next wait.
+      storing.catch(() => {});
+    },
   };
+}
+
+async function stageRows({ config, query }, { kind, file, park }, staged) {
+  const { errors, refused } = staged;
+  const values = [];
+  let rows = 0;
   const options = { ...config, ...query, mapping: query.columns ?? {}, sheetName: query.sheet };
   const noteHeader = ({ cells, names }) =>
     (staged.ignoredColumns = cells.filter((heading, index) => heading && !names[index]));
@@ -50,15 +64,11 @@ async function stageRows(ctx, kind, file, staged) {
     }
     if (errors.length >= MAX_LISTED) return;
     if (rows % BATCH === 0) {
-      await flush();
-      const progress = { rows, percentRead: Math.min(100, Math.floor(share * 100)) };
-      await db.updateTable('importRuns').set(progress).where('id', '=', id).execute();
+      await park(values.splice(0), { rows, percentRead: Math.min(100, Math.floor(share * 100)) });
     }
   }
   if (!rows) throw new Problem('importEmpty');
-  await flush();
-  const progress = { rows, percentRead: 100, status: 'saving' };
-  await db.updateTable('importRuns').set(progress).where('id', '=', id).execute();
+  await park(values, { rows, percentRead: 100, status: 'saving' });
   staged.complete = true;
 }
 
@@ -82,11 +92,13 @@ export async function stageFile(ctx, kindName, kind) {
     await upload.saveTo(file);
     if (await isRepeat(ctx)) return undefined;
     const staged = { id: await startRun(ctx, kindName), errors: [], refused: [] };
-    await stageRows(ctx, kind, file, staged).catch(error => {
+    const { park, settled } = batchWriter(ctx, kind, staged.id);
+    await stageRows(ctx, { kind, file, park }, staged).catch(error => {
       if (!(error instanceof Problem)) throw error;
       const { row = null, column = null } = error.params;
       staged.errors.push({ row, column, code: error.code, params: error.params });
     });
+    await settled();
     return staged;
   } finally {
     await file.close();

@@ -1,4 +1,4 @@
-import { readSync, writeSync } from 'node:fs';
+import { readSync } from 'node:fs';
 import { posix } from 'node:path';
 import { Problem } from '@rafiq/rules/common/problem';
 import { dateFromSerial, format, getFormatInfo } from 'numfmt';
@@ -10,6 +10,8 @@ const DAYS_FROM_1900_TO_1904 = 1462;
 const MAX_PARTS = 5000;
 const MAX_ELEMENT_LENGTH = 1024 * 1024;
 const MAX_SHARED_STRINGS = 10_000_000;
+const STRINGS_AT_ONCE = 1000;
+const MAX_CELL_LENGTH = 32_767;
 const MAX_COLUMNS = 16_384;
 
 const local = name => name.slice(name.indexOf(':') + 1);
@@ -63,16 +65,28 @@ async function listOf(elements) {
 }
 
 /** A workbook keeps every distinct text in one list. It goes to disk; memory holds only offsets. */
-async function spillStrings(items, { fd }) {
+async function spillStrings(items, file) {
   const offsets = [0];
+  const unwritten = [];
+  const flush = () => file.appendFile(unwritten.splice(0).join(''));
   for await (const item of items) {
-    offsets.push(offsets.at(-1) + writeSync(fd, textOf(item)));
-    if (offsets.length > MAX_SHARED_STRINGS) throw new Problem('importWorkbook');
+    const text = textOf(item).toWellFormed();
+    offsets.push(offsets.at(-1) + Buffer.byteLength(text));
+    if (offsets.length > MAX_SHARED_STRINGS || text.length > MAX_CELL_LENGTH) {
+      throw new Problem('importWorkbook');
+    }
+    if (unwritten.push(text) === STRINGS_AT_ONCE) await flush();
   }
+  await flush();
+  const recent = new Map();
   return index => {
-    const bytes = Buffer.allocUnsafe(offsets[index + 1] - offsets[index]);
-    readSync(fd, bytes, 0, bytes.length, offsets[index]);
-    return bytes.toString();
+    if (!recent.has(index)) {
+      const bytes = Buffer.allocUnsafe(offsets[index + 1] - offsets[index]);
+      readSync(file.fd, bytes, 0, bytes.length, offsets[index]);
+      if (recent.size === STRINGS_AT_ONCE) recent.clear();
+      recent.set(index, bytes.toString());
+    }
+    return recent.get(index);
   };
 }
 
