@@ -31,7 +31,7 @@ async function payloadOf(route, body, path) {
     });
     return openAsBlob(path, { type: route.file.types[0] });
   }
-  return route.body && new Blob([JSON.stringify(body)], { type: 'application/json' });
+  return route.body ? new Blob([JSON.stringify(body)], { type: 'application/json' }) : undefined;
 }
 
 /** Calls a staff route. Gives its JSON, or a Blob for a file; throws the server's message. */
