@@ -74,6 +74,7 @@ test('every link opens its screen with React Native’s components, in both lang
           complaints: [],
           open: true,
         });
+        expect(screen.getAllByRole('heading')).not.toEqual([]);
         await visit('rafiq://home');
       }
     }

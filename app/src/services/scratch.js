@@ -1,7 +1,15 @@
-import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  readdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
 
 const FOLDER = `${CachesDirectoryPath}/rafiq`;
+const PICKED_PHOTO = 'rn_image_picker_lib_temp_';
 
 export const removePath = async path => (await exists(path)) && unlink(path);
 
@@ -13,4 +21,9 @@ export async function writeScratch(name, base64) {
   return { uri: `file://${folder}/${name}`, release: () => removePath(folder) };
 }
 
-export const clearScratch = () => removePath(FOLDER);
+/** Android may end the app while the camera is open, which leaves the photo here, unencrypted. */
+export async function clearScratch() {
+  const photos = (await readdir(CachesDirectoryPath)).filter(name => name.startsWith(PICKED_PHOTO));
+  const paths = [FOLDER, ...photos.map(name => `${CachesDirectoryPath}/${name}`)];
+  await Promise.all(paths.map(removePath));
+}

@@ -17,6 +17,11 @@ export const DocumentDirectoryPath = '/documents';
 export const mkdir = path => set(plain(path), FOLDER, store);
 export const exists = async path => (await atOrBelow(path)).length > 0;
 
+export async function readdir(path) {
+  const names = (await atOrBelow(path)).map(key => key.slice(plain(path).length).split('/')[1]);
+  return [...new Set(names)].filter(Boolean);
+}
+
 export async function writeFile(path, content, encoding) {
   if (!(await exists(plain(path).replace(/\/[^/]*$/, '')))) throw missing(path);
   const bytes = encoding === 'base64' ? toByteArray(content) : new TextEncoder().encode(content);
