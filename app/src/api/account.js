@@ -6,6 +6,7 @@ import { usePreferences } from '../services/preferences';
 import { clearScratch } from '../services/scratch';
 import { openVault } from '../services/vault';
 import { onReconnect, watchNetwork } from './connection';
+import { copiesIn } from './copies';
 import { http, isPassing } from './http';
 import { queryClient } from './queries';
 import { useSession } from './session';
@@ -30,6 +31,7 @@ async function enter(userId) {
 async function leave({ expired }) {
   stopSync();
   closeWrites();
+  copiesIn(useSession.getState().vault).close();
   await Promise.allSettled(contributions('signOut').map(async forget => forget()));
   await clearTokens();
   usePreferences.setState({ userId: null });
@@ -38,14 +40,20 @@ async function leave({ expired }) {
   await clearScratch();
 }
 
+const leftSignIns = async () => (await keychain.get(LEFT)) ?? [];
+
 /** Ends, on the server, each sign-in that this phone has left. One left offline waits until now. */
 async function endLeftSignIns() {
-  const remaining = [];
-  for (const refreshToken of (await keychain.get(LEFT)) ?? []) {
-    await http({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } }).catch(
-      error => isPassing(error) && remaining.push(refreshToken),
+  const ended = [];
+  for (const refreshToken of await leftSignIns()) {
+    await http({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } }).then(
+      () => ended.push(refreshToken),
+      error => isPassing(error) || ended.push(refreshToken),
     );
   }
+  if (!ended.length) return;
+  // Another may have been left meanwhile.
+  const remaining = (await leftSignIns()).filter(token => !ended.includes(token));
   await (remaining.length ? keychain.set(LEFT, remaining) : keychain.remove(LEFT));
 }
 
@@ -91,7 +99,7 @@ export async function signIn(data) {
 export async function signOut({ keepData = false } = {}) {
   const { userId, vault } = useSession.getState();
   const { refreshToken } = await restoreTokens();
-  await keychain.set(LEFT, [...((await keychain.get(LEFT)) ?? []), refreshToken]);
+  await keychain.set(LEFT, [...(await leftSignIns()), refreshToken]);
   await leave({ expired: false });
   if (!keepData) {
     usePreferences.setState({ biometricLock: false });

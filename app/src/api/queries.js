@@ -2,6 +2,7 @@ import { QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { reportCrash } from '../services/crashReports';
 import { get } from './client';
+import { copiesIn } from './copies';
 import { currentVault } from './session';
 
 const KEPT_PAGES = 10;
@@ -12,18 +13,24 @@ const firstPages = ({ pages, pageParams }) => ({
   pageParams: pageParams.slice(0, KEPT_PAGES),
 });
 
+const latestFetches = new WeakMap();
+
 /** Shows a query's last answer from the vault while it is fetched, and stores the new one. */
 async function persister(fetch, context, query) {
+  const own = { outdated: false };
+  latestFetches.set(query, own);
   const vault = query.meta?.keep !== false && currentVault();
   if (vault && query.state.data === undefined) {
-    const kept = await vault.get('cache', query.queryHash).catch(reportCrash);
+    const kept = await copiesIn(vault).get(query.queryHash).catch(reportCrash);
     if (kept) query.setData(kept.data, { updatedAt: kept.at, manual: true });
   }
+  own.outdated = false;
   const data = await fetch(context);
-  if (vault) {
-    const kept = { data: data?.pages ? firstPages(data) : data, at: Date.now() };
-    vault.set('cache', query.queryHash, kept).catch(reportCrash);
-  }
+  if (latestFetches.get(query) !== own) return data;
+  // An answer that was on its way during a change may be from before it.
+  if (own.outdated) setTimeout(() => invalidate(other => other === query));
+  const kept = data?.pages ? firstPages(data) : data;
+  if (vault) copiesIn(vault).set(query.queryHash, kept).catch(reportCrash);
   return data;
 }
 
@@ -96,9 +103,28 @@ export async function loadList(path, params, options) {
   return pages.flatMap(page => page.items);
 }
 
-/** Fetches again whatever is at or below these paths, or everything. */
+function invalidate(predicate) {
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    if (latestFetches.has(query)) latestFetches.get(query).outdated = true;
+  }
+  return queryClient.invalidateQueries({ predicate });
+}
+
+function isUnder([path, params], address) {
+  const [under, filters] = address.split('?');
+  const fits = ([name, value]) => !params[name] || params[name] === value;
+  return (
+    (path === under || path.startsWith(`${under}/`)) &&
+    (!filters || filters.split('&').every(filter => fits(filter.split('='))))
+  );
+}
+
+/**
+ * Fetches again whatever is at or below these paths, or everything. A path such as
+ * `/twin?memberId=1` spares what was asked with another value.
+ */
 export const refresh = paths =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) =>
-      !paths || paths.some(under => path === under || path.startsWith(`${under}/`)),
-  });
+  invalidate(({ queryKey }) => !paths || paths.some(path => isUnder(queryKey, path)));
+
+/** Fetches again only what open screens show. */
+export const refreshShown = () => invalidate(query => query.isActive());

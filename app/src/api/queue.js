@@ -1,8 +1,7 @@
 const LONGEST_WAIT = 60_000;
 const SERVER_FAULT_TRIES = 5;
 
-const waitsFor = (write, earlier) =>
-  !earlier.refusal && (earlier.lane === write.lane || write.after?.includes(earlier.lane));
+const waitsFor = ({ lane, after = [] }, lanes) => [lane, ...after].some(one => lanes.has(one));
 
 /**
  * A durable queue of writes. Each is stored before it is sent and forgotten only once the server
@@ -24,9 +23,6 @@ export async function openQueue({ store, send, isPassing, onChange, onSent, onRe
     if (!closed) onChange(writes);
   }
   const replace = write => change(writes.map(other => (other.id === write.id ? write : other)));
-  const predecessors = write =>
-    writes.filter(earlier => earlier.seq < write.seq && waitsFor(write, earlier));
-  const isHeld = write => resting.has(write.id) || predecessors(write).some(isHeld);
 
   function settle(id, how, value) {
     watchers.get(id)?.[how](value);
@@ -89,10 +85,15 @@ export async function openQueue({ store, send, isPassing, onChange, onSent, onRe
 
   function run() {
     if (closed) return;
-    for (const write of writes) {
-      if (write.refusal || sending.has(write.id)) continue;
-      if (watchers.has(write.id) && isHeld(write)) settle(write.id, 'resolve', { sent: false });
-      if (!resting.has(write.id) && !predecessors(write).length) attempt(write);
+    const [busyLanes, heldLanes] = [new Set(), new Set()];
+    for (const write of writes.filter(({ refusal }) => !refusal)) {
+      const { id, lane } = write;
+      const isFree = !resting.has(id) && !waitsFor(write, busyLanes);
+      busyLanes.add(lane);
+      if (resting.has(id) || waitsFor(write, heldLanes)) heldLanes.add(lane);
+      if (sending.has(id)) continue;
+      if (heldLanes.has(lane)) settle(id, 'resolve', { sent: false });
+      if (isFree) attempt(write);
     }
   }
 
@@ -132,7 +133,8 @@ export async function openQueue({ store, send, isPassing, onChange, onSent, onRe
 
     /** Sends a refused write again, as it is. */
     async retry(id) {
-      const { refusal, ...write } = writes.find(other => other.id === id);
+      const { refusal, ...write } = writes.find(other => other.id === id) ?? {};
+      if (!refusal) return;
       await store.set(write);
       failures.delete(id);
       replace(write);

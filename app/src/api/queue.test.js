@@ -84,3 +84,12 @@ test('a write that always breaks the server stops holding up its lane', async ()
   }
   expect(onTheirWay()).toEqual(['next']);
 });
+
+test('a form can wait behind a long lane that is being sent', async () => {
+  const { queue, add, answer } = await open();
+  const ids = Array.from({ length: 60 }, (_, index) => `reading ${index}`);
+  for (const id of ids) await add(id, 'lane');
+  const outcome = queue.add({ id: 'last', lane: 'lane' }, { wait: true });
+  for (const id of [...ids, 'last']) await answer(id);
+  expect(await outcome).toEqual({ sent: true, answer: 'last' });
+});

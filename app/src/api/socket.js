@@ -25,6 +25,9 @@ export function useSocketEvent(event, handler) {
   }, [event]);
 }
 
+/** Whether the server's events are arriving, so that no change goes unheard. */
+export const isLive = () => Boolean(socket?.connected);
+
 /** Sends an event and gives the server's answer, or throws as a request would. */
 export async function askSocket(event, body) {
   if (!socket?.connected) throw offlineError();

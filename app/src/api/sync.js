@@ -2,8 +2,8 @@ import { AppState } from 'react-native';
 import { contributions } from '../registry';
 import { onReconnect, useConnection } from './connection';
 import { http } from './http';
-import { load, loadList, queryClient, refresh } from './queries';
-import { onSocket, openSocket } from './socket';
+import { load, loadList, queryClient, refresh, refreshShown } from './queries';
+import { isLive, onSocket, openSocket } from './socket';
 import { wakeWrites } from './writes';
 
 const PROBE_EVERY = 5_000;
@@ -23,6 +23,12 @@ async function keepOfflineCopies() {
 function catchUp() {
   wakeWrites();
   refresh();
+}
+
+/** While the socket held, its events have kept the offline copies right. */
+function resume() {
+  wakeWrites();
+  (isLive() ? refreshShown : refresh)();
 }
 
 export function onForeground(listener) {
@@ -45,10 +51,12 @@ export function startSync(userId) {
   const stops = [
     ...contributions('live')
       .flatMap(Object.entries)
-      .map(([event, paths]) => onSocket(event, () => refresh(paths))),
+      .map(([event, paths]) =>
+        onSocket(event, payload => refresh(Array.isArray(paths) ? paths : paths(payload))),
+      ),
     onSocket('connect', catchUp),
-    onReconnect(catchUp),
-    onForeground(catchUp),
+    onReconnect(resume),
+    onForeground(resume),
     queryClient
       .getQueryCache()
       .subscribe(({ action }) => action?.type === 'invalidate' && keepSoon()),

@@ -1,3 +1,4 @@
+import { reportCrash } from '../services/crashReports';
 import { keychain } from '../services/keychain';
 import { apiError, http } from './http';
 
@@ -17,8 +18,8 @@ export async function restoreTokens() {
 }
 
 export async function saveTokens(next) {
-  await keychain.set(NAME, next);
   tokens = next;
+  await keychain.set(NAME, next);
 }
 
 export function clearTokens() {
@@ -39,7 +40,11 @@ async function rotate() {
     const next = await http({ method: 'POST', url: '/auth/refresh', data });
     if (tokens === spent) await saveTokens(next);
   } catch (error) {
-    if (error.status === 401 && tokens === spent) await expiryListener();
+    if (error.status === 401 && tokens === spent) {
+      // Leaving waits for work that may itself be waiting for this refresh.
+      tokens = undefined;
+      expiryListener().catch(reportCrash);
+    }
     throw error;
   } finally {
     refreshing = undefined;

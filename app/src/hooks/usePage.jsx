@@ -2,13 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { refresh } from '../api/queries';
+import { refreshShown } from '../api/queries';
 import { colors, space } from '../styles/tokens';
 
 const FLOATING_BUTTON_ROOM = 88;
 
 /** What a scrolling page needs: room for what floats over its end, and pull to refresh. */
-export function usePage() {
+export function usePage(refresh = refreshShown) {
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);

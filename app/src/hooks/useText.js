@@ -2,7 +2,7 @@ import { formatDate } from '@rafiq/rules/common/dates';
 import { formatMoney } from '@rafiq/rules/common/money';
 import { leftToRight } from '@rafiq/rules/common/input';
 import { localized } from '@rafiq/rules/common/translations';
-import { useMemo } from 'react';
+import { createContext, createElement, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { now } from '../api/clock';
 
@@ -34,9 +34,15 @@ function writersFor(t, language) {
   };
 }
 
-/** Translation, and the ways to write dates, money and records in the current language. */
-export function useText() {
+const Writers = createContext();
+
+/** Follows the language once, for all that it holds. */
+export function TextProvider({ children }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
-  return useMemo(() => writersFor(t, language), [t, language]);
+  const value = useMemo(() => writersFor(t, language), [t, language]);
+  return createElement(Writers, { value }, children);
 }
+
+/** Translation, and the ways to write dates, money and records in the current language. */
+export const useText = () => use(Writers);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { useApi } from '../api/queries';
 import Slot from '../components/common/Slot';
+import { FamilyProvider } from '../hooks/useFamily';
 import { useText } from '../hooks/useText';
 import BootScreen from '../screens/auth/BootScreen';
 import { colors } from '../styles/tokens';
@@ -32,7 +33,7 @@ const SignedIn = () => {
   const [screens] = useState(stackScreens);
   if (!data) return <BootScreen error={!isFetching && error} onRetry={refetch} />;
   return (
-    <>
+    <FamilyProvider me={data}>
       <StatusBar barStyle="dark-content" />
       <NavigationContainer
         ref={navigationRef}
@@ -47,7 +48,7 @@ const SignedIn = () => {
         </Stack.Navigator>
       </NavigationContainer>
       <Slot name="overApp" />
-    </>
+    </FamilyProvider>
   );
 };
 

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@rafiq/rules/common/translations';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useText } from '../../hooks/useText';
+import { TextProvider, useText } from '../../hooks/useText';
 import { i18n } from '../../i18n';
 import Directed from '../common/Directed';
 
@@ -12,7 +12,9 @@ const InLanguage = ({ language, style, children }) => {
   const app = useText();
   return (
     <I18nextProvider i18n={FIXED[language ?? app.language]}>
-      <Directed style={[styles.fitted, style]}>{children}</Directed>
+      <TextProvider>
+        <Directed style={[styles.fitted, style]}>{children}</Directed>
+      </TextProvider>
     </I18nextProvider>
   );
 };

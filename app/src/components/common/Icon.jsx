@@ -1,4 +1,5 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '../../hooks/useText';
 import { colors, tones } from '../../styles/tokens';
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
 });
 
-export default Icon;
+export default memo(Icon);

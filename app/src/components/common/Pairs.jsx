@@ -21,7 +21,7 @@ const Pairs = ({ items, onDark }) => (
 );
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '45%' },
+  half: { minWidth: '47%', maxWidth: '100%' },
   wide: { flexBasis: '100%' },
 });
 

@@ -9,10 +9,11 @@ import OfflineBanner from './OfflineBanner';
 /**
  * A page: header, offline banner, scrolling content and a `footer` that stays above the keyboard.
  * With a `query` it pulls to refresh and dates its data; `children` may then be a function of that
- * data. `switcher` shows the person switcher. With `scroll={false}` the content fills the page.
+ * data. `onPull` replaces what a pull fetches.
+ * `switcher` shows the person switcher. With `scroll={false}` the content fills the page.
  */
-const Screen = ({ query, scroll = true, scrollRef, footer, children, ...header }) => {
-  const { inTabs, padding, refreshControl } = usePage();
+const Screen = ({ query, scroll = true, scrollRef, footer, onPull, children, ...header }) => {
+  const { inTabs, padding, refreshControl } = usePage(onPull);
   const { bottom } = useSafeAreaInsets();
   const content =
     typeof children === 'function' ? <Loaded query={query}>{children}</Loaded> : children;

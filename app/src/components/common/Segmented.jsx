@@ -28,12 +28,14 @@ const Segmented = ({ label, options, value, onChange }) => (
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.control + 3,
     backgroundColor: colors.border,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

@@ -8,11 +8,11 @@ import Stack from './Stack';
 import Text from './Text';
 
 /** A panel over the bottom of the screen. It is open for as long as it is drawn. */
-const Sheet = ({ title, onClose, children }) => {
+const Sheet = ({ title, onClose, frame: Frame = Modal, children }) => {
   const { t } = useText();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <Frame
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -27,7 +27,11 @@ const Sheet = ({ title, onClose, children }) => {
             onPress={onClose}
             style={[styles.outside, { minHeight: insets.top + space.xxl }]}
           />
-          <Stack gap={0} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <Stack
+            gap={0}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          >
             <Stack row style={styles.head}>
               <Text variant="section" heading style={styles.title}>
                 {title}
@@ -40,7 +44,7 @@ const Sheet = ({ title, onClose, children }) => {
           </Stack>
         </KeyboardAvoidingView>
       </Directed>
-    </Modal>
+    </Frame>
   );
 };
 

@@ -1,6 +1,13 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { useText } from '../../hooks/useText';
+import { sharedStyle } from '../../styles/sharedStyle';
 import { colors, fontOf, tones, type } from '../../styles/tokens';
+
+const look = sharedStyle((variant, language, color, center) => ({
+  ...fontOf(variant, language),
+  color: colors[color] ?? tones[color].color,
+  textAlign: center ? 'center' : 'start',
+}));
 
 /** `variant` names a step of the type scale, and `color` one of `colors` or `tones`. */
 const Text = ({
@@ -15,21 +22,11 @@ const Text = ({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
-      style={[
-        fontOf(variant, language),
-        { color: colors[color] ?? tones[color].color },
-        center ? styles.center : styles.start,
-        style,
-      ]}
+      maxFontSizeMultiplier={variant === 'figure' ? 1.25 : 2}
+      style={[look(variant, language, color, center), style]}
       {...rest}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  start: { textAlign: 'start' },
-  center: { textAlign: 'center' },
-});
 
 export default Text;

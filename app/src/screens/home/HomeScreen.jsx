@@ -1,4 +1,5 @@
-import { useApi } from '../../api/queries';
+import { refreshShown, useApi } from '../../api/queries';
+import { isLive } from '../../api/socket';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import Slot from '../../components/common/Slot';
@@ -11,8 +12,9 @@ const HomeScreen = () => {
   const { members, member } = useFamily();
   const query = useApi('/home', { memberId: member.id });
   const [name] = local(members[0], 'fullName').match(/^(عبد )?\S+/);
+  const onPull = () => (isLive() ? query.refetch() : refreshShown());
   return (
-    <Screen title={t('home.greeting', { name })} switcher query={query}>
+    <Screen title={t('home.greeting', { name })} switcher query={query} onPull={onPull}>
       <Slot name="homeTop" member={member} home={query.data} />
       <Loaded query={query}>
         {home => (

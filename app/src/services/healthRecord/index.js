@@ -6,7 +6,15 @@ import { laneOf, withUnsent } from './unsent';
 
 /** The dashboard's longest range. Its answer also holds all that raising an alert needs. */
 export const KEPT_DAYS = 90;
-export const HEALTH_PATHS = ['/twin', '/vitals', '/alerts', '/goals', '/home'];
+
+/** What a change to a member's record makes stale. `kinds` spares the readings of other vitals. */
+export const healthPaths = (memberId, kinds) => [
+  '/home',
+  ...['/twin', '/alerts', '/goals'].map(path => `${path}?memberId=${memberId}`),
+  ...(kinds?.map(kind => `&kind=${kind}`) ?? ['']).map(
+    filter => `/vitals?memberId=${memberId}${filter}`,
+  ),
+];
 
 export const twinParams = (memberId, days = KEPT_DAYS) => ({ memberId, days });
 
@@ -31,12 +39,17 @@ export const isPressing = ({ severity, acknowledged, facts, lastAt }) =>
 
 const healthWrite = (memberId, write) => ({
   lane: laneOf(memberId),
-  refresh: HEALTH_PATHS,
+  refresh: healthPaths(memberId),
   ...write,
 });
 
 const readingsWrite = (memberId, readings) =>
-  healthWrite(memberId, { kind: 'readings', path: '/vitals', body: { memberId, readings } });
+  healthWrite(memberId, {
+    kind: 'readings',
+    path: '/vitals',
+    body: { memberId, readings },
+    refresh: healthPaths(memberId, [...new Set(readings.map(({ kind }) => kind))]),
+  });
 
 /** A member's alerts `before` and `after` these readings, by the phone's own rules. */
 export function foresee(subject, readings) {

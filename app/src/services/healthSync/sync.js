@@ -7,11 +7,11 @@ import { now } from '../../api/clock';
 import { isOnline } from '../../api/connection';
 import { isPassing } from '../../api/http';
 import { load, refresh } from '../../api/queries';
-import { useSession } from '../../api/session';
+import { currentVault, useSession } from '../../api/session';
 import { i18n } from '../../i18n';
 import {
   foresee,
-  HEALTH_PATHS,
+  healthPaths,
   isPressing,
   KEPT_DAYS,
   keptTwin,
@@ -195,8 +195,10 @@ async function runOnce() {
   let outcome = await attempt(link);
   // The network may have come back while the store was read.
   if (outcome === 'offline' && isOnline()) outcome = await attempt(await readLink());
-  if (outcome === 'done' || useSync.getState().stored) refresh(HEALTH_PATHS);
+  if (outcome === 'done' || useSync.getState().stored) refresh(healthPaths(link.memberId));
   useSync.setState({ running: false, outcome });
+  // A link made during this pass has only joined it, and needs its own.
+  if (currentVault() && (await readLink())?.id !== link.id) await runOnce();
 }
 
 /** Sends what is new in the health store, if it is connected. A second call joins the first. */

@@ -1,6 +1,8 @@
-import { HEALTH_PATHS, rememberAlerts } from '../../../services/healthRecord';
+import { healthPaths, rememberAlerts } from '../../../services/healthRecord';
 import { forgetPresented } from './present';
 import texts from './texts';
+
+const pathsOf = ({ memberId }) => healthPaths(memberId);
 
 export default {
   texts,
@@ -13,7 +15,7 @@ export default {
     { slot: 'homeTop', order: 10, load: () => import('./HomeUrgent') },
     { slot: 'home', order: 10, load: () => import('./HomeAlert') },
   ],
-  live: { 'alert.created': HEALTH_PATHS, 'alert.updated': HEALTH_PATHS },
+  live: { 'alert.created': pathsOf, 'alert.updated': pathsOf },
   sent: { acknowledge: (_write, alert) => rememberAlerts([alert]) },
   offline: ({ member, loadList }) => loadList('/alerts', { memberId: member.id }),
   signOut: forgetPresented,

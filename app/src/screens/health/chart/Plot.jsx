@@ -1,5 +1,5 @@
-import { Fragment, memo } from 'react';
-import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { memo } from 'react';
+import { G, Line, Path, Rect } from 'react-native-svg';
 import { colors, tones } from '../../../styles/tokens';
 import { severityOf } from '../shared/vitals';
 
@@ -46,22 +46,29 @@ const Bars = ({ layout: { points, y, slot } }) => (
 );
 
 /** A dot on each bucket's lowest or highest reading where that crossed a threshold. */
-const Crossings = ({ kind, age, layout: { points, y } }) =>
-  points.map(({ at, x, min, max, min2, max2 }) => (
-    <Fragment key={at}>
-      {[
-        { value: min, value2: min2 },
-        { value: max, value2: max2 },
-      ].map((end, index) => {
-        const ink = INKS[severityOf({ kind, ...end }, age)];
-        return (
-          ink && (
-            <Circle key={index} cx={x} cy={y(end.value)} r={3.5} fill={ink} stroke={colors.card} />
-          )
-        );
-      })}
-    </Fragment>
-  ));
+const Crossings = ({ kind, age, layout: { points, y } }) => {
+  const dots = { warn: '', urgent: '' };
+  for (const { x, min, max, min2, max2 } of points) {
+    for (const [value, value2] of [
+      [min, min2],
+      [max, max2],
+    ]) {
+      const severity = severityOf({ kind, value, value2 }, age);
+      if (severity in dots) dots[severity] += stroke(x, y(value), y(value));
+    }
+  }
+  return Object.entries(dots)
+    .map(
+      ([severity, d]) =>
+        d && (
+          <G key={severity}>
+            <Path d={d} stroke={colors.card} strokeWidth={8} strokeLinecap="round" />
+            <Path d={d} stroke={INKS[severity]} strokeWidth={6} strokeLinecap="round" />
+          </G>
+        ),
+    )
+    .filter(Boolean);
+};
 
 const Plot = ({ kind, age, usual, layout, width }) => {
   const { y, ticks, lines } = layout;
@@ -72,9 +79,7 @@ const Plot = ({ kind, age, usual, layout, width }) => {
     <G>
       {band(usual?.low, usual?.high)}
       {band(usual?.low2, usual?.high2)}
-      {ticks.map(tick => (
-        <Line key={tick} {...across(tick)} stroke={colors.border} />
-      ))}
+      <Path d={ticks.map(tick => `M0,${y(tick)}H${width}`).join('')} stroke={colors.border} />
       {lines.map(({ value, severity }) => (
         <Line key={value} {...across(value)} stroke={INKS[severity]} strokeDasharray="4 4" />
       ))}

@@ -2,7 +2,7 @@ import { DAY } from '@rafiq/rules/common/calendar';
 import { describeRange, describeValue } from '@rafiq/rules/vitals/describe';
 import { formatValue } from '@rafiq/rules/vitals/kinds';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
@@ -15,6 +15,7 @@ import Plot from './Plot';
 import { summaryOf } from './series';
 
 const AXIS = 46;
+const PAGE_AND_CARD = 4 * space.lg;
 const TIP = 190;
 const TIP_LINGERS = 3000;
 const yes = () => true;
@@ -66,7 +67,7 @@ function describeChart({ kind, series, usual, unit }, { from, to }, { t, date })
 /** A series that is not empty, with the usual band and nearby thresholds. A touch reads a value. */
 const VitalChart = ({ kind, series, usual, unit, age, height = 130 }) => {
   const text = useText();
-  const [fullWidth, setFullWidth] = useState(300);
+  const [fullWidth, setFullWidth] = useState(() => Dimensions.get('window').width - PAGE_AND_CARD);
   const [{ at: touchedAt, lifted }, setTouch] = useState({});
   const width = fullWidth - AXIS;
   const layout = useMemo(

@@ -22,7 +22,7 @@ export default {
       whose: text('Saved in {{name}}’s record', 'تُحفظ في سجل {{name}}'),
       whoseHint: text(
         'This phone’s health data belongs to one person. If it is someone else’s, switch person first.',
-        'بيانات هذا الهاتف الصحية تخص شخصًا واحدًا. إن كانت لغيره فبدّل الشخص أولًا.',
+        'بيانات هذا الجوال الصحية تخص شخصًا واحدًا. إن كانت لغيره فبدّل الشخص أولًا.',
       ),
       who: text('Seen by the care team only', 'لا يراها من الموظفين إلا فريق الرعاية'),
       whoHint: text(
@@ -64,7 +64,7 @@ export default {
     ),
     offline: text(
       'New readings were checked for danger on this phone. They will be sent when you are back online.',
-      'فُحصت القراءات الجديدة على هذا الهاتف بحثًا عن أي خطر، وستُرسل عند عودة الاتصال.',
+      'فُحصت القراءات الجديدة على هذا الجوال بحثًا عن أي خطر، وستُرسل عند عودة الاتصال.',
     ),
     sources: text('Sources', 'المصادر'),
     noSources: text(
@@ -73,7 +73,7 @@ export default {
     ),
     when: text(
       'Rafiq syncs when you open it, and in the background when the phone allows. That can be hours apart, so keep your device’s own alarms on.',
-      'يزامن رفيق عند فتحه، وفي الخلفية متى سمح الهاتف. قد تفصل بين المزامنات ساعات، فأبقِ منبّهات جهازك مفعّلة.',
+      'يزامن رفيق عند فتحه، وفي الخلفية متى سمح الجوال. قد تفصل بين المزامنات ساعات، فأبقِ منبّهات جهازك مفعّلة.',
     ),
     manage: text('Permissions in {{name}}', 'الأذونات في {{name}}'),
     disconnect: text('Disconnect', 'افصل'),
@@ -82,10 +82,10 @@ export default {
       'New readings will not sync or raise alerts. Those already synced stay in the record.',
       'لن تُزامن القراءات الجديدة ولن تصدر عنها تنبيهات. تبقى القراءات السابقة في السجل.',
     ),
-    elsewhere: text('Connected before, or on another phone', 'رُبطت سابقًا أو على هاتف آخر'),
+    elsewhere: text('Connected before, or on another phone', 'رُبطت سابقًا أو على جوال آخر'),
     missing: text(
       'Health data is not available on this phone',
-      'البيانات الصحية غير متاحة على هذا الهاتف',
+      'البيانات الصحية غير متاحة على هذا الجوال',
     ),
     outdated: text(
       'Health Connect must be installed or updated',
@@ -93,7 +93,7 @@ export default {
     ),
     unavailableHint: text(
       'Devices connect through the phone’s health app. You can still add readings by hand.',
-      'تُربط الأجهزة عبر تطبيق الصحة في الهاتف. وما زال بإمكانك إضافة القراءات يدويًا.',
+      'تُربط الأجهزة عبر تطبيق الصحة في الجوال. وما زال بإمكانك إضافة القراءات يدويًا.',
     ),
     install: text('Get Health Connect', 'نزّل Health Connect'),
     notification: {

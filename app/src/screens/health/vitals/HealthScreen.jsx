@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -9,6 +10,7 @@ import ReadOnlyNotice from '../../../components/common/ReadOnlyNotice';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
+import Skeleton from '../../../components/common/Skeleton';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useFamily } from '../../../hooks/useFamily';
@@ -98,14 +100,28 @@ const SummaryRow = ({ member }) => {
   );
 };
 
+/** The cards begin below the first screenful, so they are drawn just after it. */
+const VitalCards = ({ record }) => {
+  const vitals = useVitals(record);
+  if (!useDeferredValue(true, false)) return <Skeleton />;
+  return [...vitals]
+    .sort((a, b) => Boolean(b.latest) - Boolean(a.latest))
+    .map(vital => (
+      <VitalCard
+        key={vital.kind}
+        vital={vital}
+        age={record.age}
+        onPress={opening(`vitals/${vital.kind}`)}
+      />
+    ));
+};
+
 const HealthScreen = () => {
   const { t } = useText();
   const { member } = useFamily();
   const record = useRecord(member);
   const { query, age } = record;
-  const vitals = useVitals(record);
   const open = openAlerts(record.alerts);
-  const measuredFirst = [...vitals].sort((a, b) => Boolean(b.latest) - Boolean(a.latest));
   return (
     <Screen title={t('tabs.Health')} switcher query={query}>
       {open.slice(0, SHOWN_ALERTS).map(alert => (
@@ -129,14 +145,7 @@ const HealthScreen = () => {
             <Section title={t('health.vitals')}>
               <Stack>
                 <RangePicker />
-                {measuredFirst.map(vital => (
-                  <VitalCard
-                    key={vital.kind}
-                    vital={vital}
-                    age={age}
-                    onPress={opening(`vitals/${vital.kind}`)}
-                  />
-                ))}
+                <VitalCards record={record} />
               </Stack>
             </Section>
           </>

@@ -46,12 +46,30 @@ const Figures = ({ vital: { kind, series } }) => {
   );
 };
 
+const Overview = ({ kind, record }) => {
+  const { t } = useText();
+  const { twin, age } = record;
+  const vital = useVitals(record).find(each => each.kind === kind);
+  if (!vital?.latest) return null;
+  const pressure = kind === 'bp' && pressureRow(twin, t);
+  return (
+    <>
+      <RangePicker />
+      <VitalCard vital={vital} age={age} height={200}>
+        <Figures vital={vital} />
+      </VitalCard>
+      {kind === 'glucose' && <SensorCard twin={twin} />}
+      {pressure && <Row {...pressure} />}
+      <Section title={t('health.allReadings')} />
+    </>
+  );
+};
+
 const Detail = ({ kind }) => {
   const { t } = useText();
   const { member } = useFamily();
   const record = useRecord(member);
-  const { twin, readings, deleted, subject } = record;
-  const vital = useVitals(record).find(each => each.kind === kind);
+  const { readings, deleted, subject } = record;
   const query = useApiList('/vitals', { memberId: member.id, kind });
   const items = useMemo(() => {
     const stored = query.items?.filter(({ id }) => !deleted.includes(id)).map(asRulesReading) ?? [];
@@ -60,7 +78,6 @@ const Detail = ({ kind }) => {
     );
     return [...waiting, ...stored].sort((a, b) => b.at - a.at);
   }, [query.items, readings, deleted, kind]);
-  const pressure = kind === 'bp' && twin && pressureRow(twin, t);
 
   return (
     <ListScreen
@@ -79,17 +96,7 @@ const Detail = ({ kind }) => {
       header={
         <>
           <ReadOnlyNotice member={member} />
-          {vital?.latest && (
-            <>
-              <RangePicker />
-              <VitalCard vital={vital} age={subject.age} height={200}>
-                <Figures vital={vital} />
-              </VitalCard>
-              {kind === 'glucose' && <SensorCard twin={twin} />}
-              {pressure && <Row {...pressure} />}
-              <Section title={t('health.allReadings')} />
-            </>
-          )}
+          <Overview kind={kind} record={record} />
         </>
       }
       footer={

@@ -1,5 +1,6 @@
 import { HOUR } from '@rafiq/rules/common/calendar';
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { useNow } from '../../../api/clock';
 import { useApi } from '../../../api/queries';
@@ -10,9 +11,21 @@ import { lastDaysOf, withReadings } from '../chart/series';
 export const RANGES = [7, 30, 90];
 export const useRange = create(() => ({ days: 30 }));
 
+/** The chosen range. A screen that is out of view catches up when it is shown again. */
+function useShownDays() {
+  const [days, setDays] = useState(useRange.getState().days);
+  useFocusEffect(
+    useCallback(() => {
+      setDays(useRange.getState().days);
+      return useRange.subscribe(range => setDays(range.days));
+    }, []),
+  );
+  return days;
+}
+
 /** Each vital over the chosen range, with unsent readings drawn in. Empty until there is a twin. */
 export function useVitals({ memberId, twin, readings, deleted }) {
-  const { days } = useRange();
+  const days = useShownDays();
   const hour = Math.floor(useNow() / HOUR) * HOUR;
   // A week has finer buckets of its own. Until they come, it is cut from the daily ones.
   const week = useApi('/twin', twinParams(memberId, 7), { enabled: days === 7 }).data;
