@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { check } from '@rafiq/rules/common/schema';
 import { authorize, owns } from './access.js';
 import { lock, query } from './db/sql.js';
@@ -42,7 +42,7 @@ const withSortedKeys = (name, value) =>
 
 /** The order of fields does not count, except in a large JSON body, whose `text` is taken as it came. */
 function fingerprintOf({ crypto, params, uploads = [] }, action, { body, text }) {
-  const digests = uploads.map(({ bytes }) => createHash('sha256').update(bytes).digest('hex'));
+  const digests = uploads.map(({ sha256 }) => sha256);
   const request = JSON.stringify([action, params, digests]);
   const content = text?.length > LARGE_BODY ? text : JSON.stringify(body ?? null, withSortedKeys);
   return crypto.hash(`request ${request}`, content);
