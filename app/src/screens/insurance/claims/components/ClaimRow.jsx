@@ -57,7 +57,9 @@ const ClaimRow = ({ claim }) => {
           )}
           {overdue && <Pill tone="refused" label={t('claims.overdue')} />}
           {Boolean(dueDate) && !overdue && (
-            <Text variant="small">{t('claims.due', { date: date(dueDate, 'dayMonth') })}</Text>
+            <Text variant="small" style={styles.notes}>
+              {t('claims.due', { date: date(dueDate, 'dayMonth') })}
+            </Text>
           )}
         </Stack>
         {approvedAmount > 0 && <Text variant="small">{t('claims.of', { amount: billed })}</Text>}
