@@ -8,7 +8,7 @@ import { withoutBlanks } from './elements.js';
 import { conditionOf, observationOf } from './health.js';
 import { coverageOf, explanationOf, patientOf } from './insurance.js';
 
-const READINGS_AT_ONCE = 1000;
+const READINGS_AT_ONCE = 500;
 
 async function explanationsOf(ctx, member) {
   const claims = await ctx.db
@@ -51,11 +51,9 @@ async function* observationsOf({ db, now, query }, member) {
   }
 }
 
-const entriesOf = resources =>
+const entriesOf = (resources, replacer) =>
   resources
-    .map(resource =>
-      JSON.stringify({ fullUrl: `urn:uuid:${resource.id}`, resource }, withoutBlanks),
-    )
+    .map(resource => JSON.stringify({ fullUrl: `urn:uuid:${resource.id}`, resource }, replacer))
     .join(',\n');
 
 /** A member's records as a collection Bundle. Readings are streamed, since years of them are large. */
@@ -69,7 +67,8 @@ export async function exportMember(ctx, member, { withClaims, withHealth }) {
   async function* text() {
     const timestamp = ctx.now.toISOString();
     yield `{"resourceType":"Bundle","type":"collection","timestamp":"${timestamp}","entry":[\n`;
-    yield entriesOf(resources);
+    yield entriesOf(resources, withoutBlanks);
+    // An observation has no blanks, and a replacer would make it several times slower to write.
     for await (const page of withHealth ? observationsOf(ctx, member) : []) {
       if (page.length) yield `,\n${entriesOf(page)}`;
     }

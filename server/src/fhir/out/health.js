@@ -58,7 +58,7 @@ export function observationOf(reading) {
     category: [coded(`${HL7}/observation-category`, category)],
     code: { coding },
     subject: referenceTo(reading.memberId),
-    effectiveDateTime: reading.takenAt,
+    effectiveDateTime: reading.takenAt.toISOString(),
     ...(reading.manual && { performer: [referenceTo(reading.memberId)] }),
     ...(reading.kind === 'bp' ? { component: pressures() } : quantity(reading.value)),
   };
