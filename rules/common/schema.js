@@ -3,11 +3,12 @@ import { isCalendarDate } from './calendar.js';
 import { foldDigits, foldIdentifier } from './input.js';
 import { CURRENCIES, toMinor } from './money.js';
 import { toE164 } from './phone.js';
+import { ID_PATTERN, INSTANT } from './patterns.js';
 import { Problem } from './problem.js';
 
-export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export { ID_PATTERN };
+
 const UNSTORABLE = /\0|\p{Surrogate}/u;
-export const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 /** Joi whose numbers may be typed in Arabic digits and whose strings can all be stored. */
 export const joi = Joi.extend(

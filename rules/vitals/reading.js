@@ -1,7 +1,7 @@
 import { DAY, MINUTE, isCalendarDate } from '../common/calendar.js';
 import { foldDigits } from '../common/input.js';
 import { Problem } from '../common/problem.js';
-import { ID_PATTERN, INSTANT } from '../common/schema.js';
+import { ID_PATTERN, INSTANT } from '../common/patterns.js';
 import { VITALS, VITAL_KINDS, shownIn, toBase } from './kinds.js';
 
 /**

@@ -15,15 +15,18 @@ export const navigationRef = createNavigationContainerRef();
 export const allScreens = () => Object.assign({}, ...contributions('screens'));
 
 let waiting;
+let linking;
 
 /** The route that a `rafiq://` link names, or undefined. */
 export function routeOf(link) {
   if (!link.startsWith(SCHEME)) return undefined;
-  const paths = Object.entries(allScreens()).flatMap(([name, { path }]) =>
-    path ? [[name, path]] : [],
-  );
-  return getStateFromPath(link.slice(SCHEME.length), { screens: Object.fromEntries(paths) })
-    ?.routes[0];
+  // The navigator compiles its patterns once for each such object.
+  linking ??= {
+    screens: Object.fromEntries(
+      Object.entries(allScreens()).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
+    ),
+  };
+  return getStateFromPath(link.slice(SCHEME.length), linking)?.routes[0];
 }
 
 /**
