@@ -48,13 +48,13 @@ export async function announce(ctx, claim, before, { event = claim.status, ...da
 
 /** Stores `changes` to a claim that this write has locked, and gives the claim as it now is. */
 export async function changeClaim(ctx, before, changes, step) {
-  const stored = { ...changes, version: before.version + 1, updatedAt: ctx.now };
+  const stored = { version: before.version + 1, updatedAt: ctx.now, ...changes };
   const { db, send } = ctx;
   send(db.updateTable('claims').set(toColumns(stored)).where('id', '=', before.id));
   const { userId } = before.userId
     ? before
     : await db.selectFrom('claims').select(OWNER).where('id', '=', before.id).executeTakeFirst();
-  const claim = { ...before, ...stored, userId };
+  const claim = Object.assign({ ...before }, stored, { userId });
   await announce(ctx, claim, before, step);
   return claim;
 }

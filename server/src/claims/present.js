@@ -55,8 +55,7 @@ export const claimPresenter =
 export function presentClaim(ctx, claim) {
   const { breakdown, payoutCurrency } = claim;
   const major = minor => toMajor(minor, payoutCurrency);
-  return {
-    ...claimPresenter(ctx)(claim),
+  return Object.assign(claimPresenter(ctx)(claim), {
     benefitId: claim.benefitId,
     preApprovalId: claim.preApprovalId,
     ...(breakdown && {
@@ -73,5 +72,5 @@ export function presentClaim(ctx, claim) {
       paidAmount: major(claim.paidAmount),
       decidedOn: claim.decidedOn,
     }),
-  };
+  });
 }

@@ -32,10 +32,11 @@ function lastOfEach(readings, nameOf) {
 /** The stored readings that the batch gives other values for, or that the health store deleted. */
 async function corrected(db, memberId, readings, deleted) {
   const named = name => [...new Set(readings.map(reading => reading[name]).filter(Boolean))];
-  const stored = [
-    ...(await readingsNamed(db, memberId, 'id', named('id'))),
-    ...(await readingsNamed(db, memberId, 'externalId', [...named('externalId'), ...deleted])),
-  ];
+  const found = await Promise.all([
+    readingsNamed(db, memberId, 'id', named('id')),
+    readingsNamed(db, memberId, 'externalId', [...named('externalId'), ...deleted]),
+  ]);
+  const stored = found.flat();
   if (!stored.length) return [];
   const keys = new Set(readings.map(keyOf));
   const names = new Set([...named('id'), ...readings.map(storeNameOf).filter(Boolean)]);

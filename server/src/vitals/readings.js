@@ -13,14 +13,21 @@ export const keyOf = ({ kind, at, value, value2, resting }) =>
   `${kind} ${at} ${value} ${value2} ${resting}`;
 
 /** A row as the rules take it, with its `id` and `memberId`. */
-function readingOf({ id, memberId, kind, takenAt, value, value2, resting, manual, ...rest }) {
-  const reading = { kind, at: takenAt.getTime(), value, value2: value2 || null, resting };
+function readingOf(row) {
+  const { id, memberId, kind, value, resting, deleted, enteredUnit, externalId } = row;
+  const [at, value2] = [row.takenAt.getTime(), row.value2 || null];
   return {
-    ...reading,
-    ...rest,
-    id: id ?? timedId(reading.at, memberId, keyOf(reading)),
+    id: id ?? timedId(at, memberId, keyOf({ kind, at, value, value2, resting })),
     memberId,
-    source: manual ? 'manual' : 'device',
+    kind,
+    at,
+    value,
+    value2,
+    resting,
+    deleted,
+    enteredUnit,
+    externalId,
+    source: row.manual ? 'manual' : 'device',
   };
 }
 

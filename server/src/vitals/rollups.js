@@ -46,17 +46,27 @@ export function bucketsOf(readings, minutes, timeZone) {
   return [...buckets.values()];
 }
 
+function daysOf(fineBuckets) {
+  const days = new Map();
+  for (const fine of fineBuckets) {
+    const bucket = Math.floor((fine.bucket * FINE) / DAILY);
+    if (days.has(bucket)) add(days.get(bucket), fine);
+    else days.set(bucket, { ...fine, minutes: DAILY, bucket });
+  }
+  return [...days.values()];
+}
+
 function rollupsOf(readings, timeZone) {
   const bySeries = {};
   for (const reading of readings) {
     (bySeries[reading.kind] ??= []).push(reading);
     if (reading.resting) (bySeries[RESTING] ??= []).push(reading);
   }
-  return Object.entries(bySeries).flatMap(([series, own]) =>
-    (series === 'steps' ? [DAILY] : [DAILY, FINE])
-      .flatMap(minutes => bucketsOf(own, minutes, timeZone))
-      .map(bucket => Object.assign(bucket, { series })),
-  );
+  return Object.entries(bySeries).flatMap(([series, own]) => {
+    const fine = bucketsOf(own, FINE, timeZone);
+    const buckets = series === 'steps' ? daysOf(fine) : daysOf(fine).concat(fine);
+    return buckets.map(bucket => Object.assign(bucket, { series }));
+  });
 }
 
 /** The statement that adds newly stored readings to their rollups. */
