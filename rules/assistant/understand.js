@@ -24,7 +24,7 @@ const DISEASE = /...(itis|osis|a?emia|algia|pathy|oma|rrh?o?ea)$/;
 const MAX_FOLLOW_UP_WORDS = 7;
 
 /** `a|b c !d` holds when a or b is there, and c is, and d is not. */
-const holds = (rule, concepts) =>
+export const holds = (rule, concepts) =>
   rule.split(' ').every(
     term =>
       term
@@ -51,6 +51,7 @@ export function understand(text, namesBenefit = () => false) {
     !unknown.length &&
     [...concepts].every(concept => FRAME.has(concept));
   if (namesBenefit(corrected)) concepts.add('listed').add('service');
+  if (words.some(word => word.startsWith('وال'))) concepts.add('again');
   if (unknown.length) concepts.add('unknown');
   if (
     unknown.length > Math.max(1, keywords.length / 2) &&

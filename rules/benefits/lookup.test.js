@@ -20,7 +20,14 @@ const found = (text, table = TABLE) => findBenefits(table, text).map(({ id }) =>
 
 const CASES = {
   dental: ['teeth', 'أسنان', 'للاسنان', 'ضرسي يعورني', 'هل يغطي دكتور الأسنان؟', 'two fillings'],
-  optical: ['glasses', 'Is an eye test covered?', 'نظارتي انكسرت', 'أبي كشمة'],
+  optical: [
+    'contact lenses',
+    'prescription glasses',
+    'glasses',
+    'Is an eye test covered?',
+    'نظارتي انكسرت',
+    'أبي كشمة',
+  ],
   scan: ['MRI', 'Knee MRI', 'do I need approval for a CT scan', 'اشعه مقطعيه', 'بالرنين'],
   physio: ['physio', 'physiotheraphy', 'علاج طبيعي', 'Physiotherapy session'],
   drugs: ['medicines', 'medecine', 'الدوا', 'صيدليه'],
@@ -43,6 +50,8 @@ test('care that the table does not name finds nothing, not its neighbour', () =>
     'تقويم اسنان',
     'lasik surgery',
     'x-ray',
+    'how do I contact you',
+    'surgery for my cat',
     'أخصائي تغذية',
     '',
   ];

@@ -117,6 +117,20 @@ test('a refused claim is explained, and another family’s number finds nothing'
   );
 });
 
+test('no amount is quoted from another service’s claim, and a missing service is said', async () => {
+  const family = await server.family();
+  await decidedClaim(family, family.principal, 'Dental treatment', 900, { status: 'approved' });
+  const ask = await asker(family);
+  const { body } = await ask('where is my claim for glasses');
+  assert.match(body, /^I can’t find a recent claim/);
+  assert.doesNotMatch(body, /SAR/);
+  assert.match((await ask('are teeth and hearing aids covered')).body, /Dental.*not in the table/s);
+  assert.match(
+    (await ask('any news on my claim and my pre-approval')).body,
+    /Claim C-.*no pre-approval request/s,
+  );
+});
+
 test('pre-approvals and callbacks are told as they stand', async () => {
   const family = await server.family();
   const ask = await asker(family);

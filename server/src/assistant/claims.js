@@ -31,7 +31,7 @@ function nextStep({ say, date, local }, claim, { step }) {
   );
 }
 
-function describe(talk, claim) {
+function describe(talk, claim, quotesAmounts) {
   const { say, link, code, major, date, name, translate, language, question } = talk;
   const reference = code(claim.reference);
   const explains =
@@ -42,15 +42,20 @@ function describe(talk, claim) {
         reference,
         status: translate[language](`claimStatus.${claim.status}`),
       }),
-      [name(claim.providerName), date(claim.serviceDate), major(claim.amount, claim.currency)].join(
-        ' · ',
-      ),
+      [
+        name(claim.providerName),
+        date(claim.serviceDate),
+        quotesAmounts && major(claim.amount, claim.currency),
+      ]
+        .filter(Boolean)
+        .join(' · '),
       talk.whose(claim.memberId),
-      claim.approvedAmount &&
+      quotesAmounts &&
+        claim.approvedAmount &&
         say(`claim.granted.${claim.type}`, {
           amount: major(claim.approvedAmount, claim.payoutCurrency),
         }),
-      explains && deductions(talk, claim),
+      quotesAmounts && explains && deductions(talk, claim),
       claim.next.map(step => nextStep(talk, claim, step)),
       claim.appealBy && say('claim.appealBy', { date: date(claim.appealBy) }),
     ),
@@ -59,17 +64,22 @@ function describe(talk, claim) {
 }
 
 export default async function claims(talk) {
-  const { records, lead } = await recordsAsked(talk, 'claim', {
+  const { records, lead, isGuess } = await recordsAsked(talk, 'claim', {
     isOpen: claim => claim.isOpen,
     isRefused: claim => claim.breakdown && isShort(claim.breakdown),
     benefitsOf: claim => [claim.benefitId],
   });
   const details = records.length ? await detailsOf(talk, records) : [];
+  // Amounts are quoted only when the question plainly asks about these claims.
+  const { concepts, followsUp } = talk.question;
+  const quotesAmounts =
+    !isGuess &&
+    (followsUp || ['claim', 'refund', 'receipt', 'refused'].some(name => concepts.has(name)));
   const memberId = talk.people[0].id;
   const all = talk.link('claims', 'claims', { memberId });
   return joined([
     lead,
-    ...details.map(claim => describe(talk, claim)),
+    ...details.map(claim => describe(talk, claim, quotesAmounts)),
     { links: records.length ? [all] : [talk.link('newClaim', 'claims/new', { memberId }), all] },
   ]);
 }

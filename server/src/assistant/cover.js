@@ -1,4 +1,4 @@
-import { findBenefits } from '@rafiq/rules/benefits/lookup';
+import { findBenefits, namesUnlisted } from '@rafiq/rules/benefits/lookup';
 import { coverStatus, currentCover } from '@rafiq/rules/members/cover';
 import { benefitsOf } from '../benefits/queries.js';
 import { coversOf } from '../members/queries.js';
@@ -72,7 +72,11 @@ function benefit(talk, person) {
     text: lines(
       talk.say('cover.fromTable', person.about),
       found.map(each => describeBenefit(talk, each)),
-      talk.say('cover.toBeSure'),
+      talk.say(
+        namesUnlisted(person.benefits, talk.question.corrected)
+          ? 'cover.restNotListed'
+          : 'cover.toBeSure',
+      ),
     ),
     links: [person.open('benefits'), talk.callMe('cover')],
   };

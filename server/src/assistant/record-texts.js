@@ -6,6 +6,10 @@ export default {
         en: 'I can’t find a claim with that number in your family.',
         ar: 'لم أجد مطالبة بهذا الرقم لك أو لأسرتك.',
       },
+      noneForService: {
+        en: 'I can’t find a recent claim of {{name}} under that service.',
+        ar: 'لم أجد مطالبة حديثة باسم {{name}} مسجلة تحت تلك الخدمة.',
+      },
       noneRefused: {
         en: 'None of the recent claims of {{name}} was refused or cut. This is where they stand:',
         ar: 'لم يُرفض أو يُخفَّض شيء من مطالبات {{name}} الأخيرة. وهذا وضعها:',
@@ -52,6 +56,10 @@ export default {
       unknown: {
         en: 'I can’t find a pre-approval with that number in your family.',
         ar: 'لم أجد موافقة بهذا الرقم لك أو لأسرتك.',
+      },
+      noneForService: {
+        en: 'I can’t find a recent pre-approval of {{name}} under that service.',
+        ar: 'لم أجد موافقة حديثة باسم {{name}} مسجلة تحت تلك الخدمة.',
       },
       noneRefused: {
         en: 'None of the recent requests for {{name}} was refused or cut. This is where they stand:',

@@ -1,4 +1,4 @@
-import { findBenefits } from '@rafiq/rules/benefits/lookup';
+import { findBenefits, namesUnlisted } from '@rafiq/rules/benefits/lookup';
 import { keywordsOf } from '@rafiq/rules/words/words';
 import { anyOf } from '../core/db/sql.js';
 
@@ -20,7 +20,8 @@ function namesProvider(asked, { providerName }) {
 
 /**
  * The records of a `kind` that a question is about: the one with its number, else the recent ones
- * narrowed by what it says, else the newest and the open. `lead` says what was asked for in vain.
+ * narrowed by what it says, else the newest and the open. `lead` says what was asked for in vain,
+ * and `isGuess` that the records only may be the ones meant.
  */
 export async function recordsAsked(talk, kind, { isOpen, isRefused, benefitsOf }) {
   const { db, family, people, question, say, local, coverOf } = talk;
@@ -55,17 +56,31 @@ export async function recordsAsked(talk, kind, { isOpen, isRefused, benefitsOf }
   recent.sort((a, b) => b.createdAt - a.createdAt);
 
   const asked = keywordsOf(question.text);
-  const named = findBenefits((await coverOf(people[0])).benefits, question.corrected).map(
-    ({ id }) => id,
+  const { benefits } = await coverOf(people[0]);
+  const named = findBenefits(benefits, question.corrected).map(({ id }) => id);
+  const isForService = record => benefitsOf(record).some(id => named.includes(id));
+  // "The hospital" or "my doctor" says who is involved, and not which service.
+  const namesWho = ['doctor', 'place'].some(concept => question.concepts.has(concept));
+  const namesService = !namesWho && (named.length || namesUnlisted(benefits, question.corrected));
+  // A record with no benefit yet may be the one meant. One for another benefit is not.
+  const possible = recent.filter(
+    record =>
+      !namesService ||
+      isForService(record) ||
+      namesProvider(asked, record) ||
+      !benefitsOf(record).some(Boolean),
   );
   const asksRefusal = question.concepts.has('refused');
   const narrowed = [
     record => namesProvider(asked, record),
-    record => benefitsOf(record).some(id => named.includes(id)),
+    isForService,
     record => asksRefusal && isRefused(record),
-  ].reduce((records, test) => (records.some(test) ? records.filter(test) : records), recent);
+  ].reduce((records, test) => (records.some(test) ? records.filter(test) : records), possible);
+  const isFound = narrowed.some(record => isForService(record) || namesProvider(asked, record));
+  if (namesService && !isFound)
+    return { ...answer(narrowed.filter(isOpen), 'noneForService'), isGuess: true };
   return answer(
-    narrowed === recent ? recent.filter((record, at) => !at || isOpen(record)) : narrowed,
+    narrowed === possible ? possible.filter((record, at) => !at || isOpen(record)) : narrowed,
     asksRefusal && !recent.some(isRefused) && 'noneRefused',
   );
 }

@@ -7,6 +7,7 @@ import callbacks from './callbacks.js';
 import claims from './claims.js';
 import coverAnswers, { coverReader } from './cover.js';
 import faqAnswers from './faq.js';
+import { weighed } from './meanings.js';
 import preApprovals from './pre-approvals.js';
 import screenAnswers from './screens.js';
 import { joined, wordingIn } from './wording.js';
@@ -29,7 +30,7 @@ const ABOUT_MONEY = new Set(['benefit', 'notListed', 'claims', 'newClaim', 'preA
 function questionOf(text, subject, benefits) {
   const namesBenefit = words => findBenefits(benefits, words).length > 0;
   const question = understand(text, namesBenefit);
-  if (!question.followsUp || !subject) return question;
+  if (!question.followsUp || !subject) return weighed(question);
   const { corrected, intent, memberIds } = subject;
   return { ...question, corrected, intents: [intent], memberIds };
 }
@@ -41,6 +42,15 @@ async function firstAnswer(talk, intents) {
     if (answer) return { intent, ...answer };
   }
   return undefined;
+}
+
+/** "My claim and my pre-approval" asks about both. */
+function secondAnswer(talk, intent) {
+  const asksBoth = ['claim', 'preApproval', 'again'].every(name =>
+    talk.question.concepts.has(name),
+  );
+  const other = { claims: preApprovals, preApprovals: claims }[intent];
+  return asksBoth && other?.(talk);
 }
 
 async function answer(ctx, thread, text) {
@@ -63,8 +73,8 @@ async function answer(ctx, thread, text) {
     coverOf,
   };
 
-  const { isEmergency, intents, concepts, corrected } = question;
-  const asksMore = ['cover', 'terms', 'claim', 'refund', 'preApproval'].some(name =>
+  const { isEmergency, soundsUrgent, intents, concepts, corrected } = question;
+  const asksMore = ['cover', 'terms', 'howMuch', 'claim', 'refund', 'preApproval'].some(name =>
     concepts.has(name),
   );
   const found = await firstAnswer(
@@ -74,8 +84,9 @@ async function answer(ctx, thread, text) {
       : ['faqTitle', ...intents, 'unsure'],
   );
   const { text: body, links } = joined([
-    isEmergency && ANSWERS.emergency(talk),
+    (isEmergency || soundsUrgent) && ANSWERS.emergency(talk),
     found,
+    await secondAnswer(talk, found?.intent),
     { text: talk.say('noDiagnosis') },
   ]);
   const intent = found?.intent ?? 'emergency';

@@ -51,6 +51,10 @@ export default {
         en: 'I can’t find that in {{name}}’s Table of Benefits, so I can’t say that it is covered. Ask for a callback and we will check for you.',
         ar: 'لم أجد ذلك في جدول منافع {{name}}، فلا أستطيع القول إنه مغطى. اطلب اتصالًا وسنتحقق لك.',
       },
+      restNotListed: {
+        en: 'The rest of what you ask about is not in the table, so I can’t say that it is covered.',
+        ar: 'أما بقية ما سألت عنه فلم أجده في الجدول، فلا أستطيع القول إنه مغطى.',
+      },
       more: { en: 'The rest are in the Table of Benefits.', ar: 'والبقية في جدول المنافع.' },
       flagged: {
         en: 'For {{name}}, these need a pre-approval:',
