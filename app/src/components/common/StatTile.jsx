@@ -17,7 +17,14 @@ const StatTile = ({ icon, tone, value, label, onPress }) => (
 );
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 88, padding: space.md, gap: space.sm, borderRadius: radius.row },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    padding: space.md,
+    gap: space.sm,
+    borderRadius: radius.row,
+  },
 });
 
 export default StatTile;

@@ -53,7 +53,7 @@ export default {
     ),
     confirm: text('I have seen this alert', 'اطّلعت على التنبيه'),
     measureAgain: text('Add a new reading', 'أضف قراءة جديدة'),
-    askCall: text('Ask for a call about this', 'اطلب اتصالًا بشأن التنبيه'),
+    askCall: text('Request a callback', 'اطلب اتصالًا'),
     askCallHint: text('The care team phones you', 'يتصل بك فريق الرعاية'),
     seeReadings: text('See the readings', 'عرض القراءات'),
     seeReadingsHint: text('Delete one that was a mistake', 'واحذف ما أُدخل خطأً'),

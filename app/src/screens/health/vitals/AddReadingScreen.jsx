@@ -3,6 +3,7 @@ import { checkReading } from '@rafiq/rules/vitals/reading';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { now } from '../../../api/clock';
 import Card from '../../../components/common/Card';
@@ -57,12 +58,13 @@ function validate(input) {
 
 const ValueFields = ({ form, kind, unit }) => {
   const { t } = useText();
+  const sideBySide = useWindowDimensions().fontScale < 1.3;
   const number = (name, label) => (
     <TextField
       form={form}
       name={name}
       label={t(label)}
-      grow={kind === 'bp'}
+      grow={kind === 'bp' && sideBySide}
       ltr
       maxLength={12}
       inputMode={['glucose', 'weight'].includes(kind) ? 'decimal' : 'numeric'}
@@ -71,7 +73,7 @@ const ValueFields = ({ form, kind, unit }) => {
   );
   if (kind !== 'bp') return number('value', `twin.vitals.${kind}`);
   return (
-    <Stack row align="flex-start">
+    <Stack row={sideBySide} align="stretch">
       {number('value', 'health.add.systolic')}
       {number('value2', 'health.add.diastolic')}
     </Stack>

@@ -159,7 +159,7 @@ const HealthScreen = () => {
 const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
-    flexBasis: 88,
+    minWidth: '30%',
     alignItems: 'center',
     padding: space.sm,
     gap: 2,

@@ -37,7 +37,7 @@ const RiskRing = ({ twin, trailing }) => {
         <Text variant="overline" color="onPrimary">
           {t('risk.title')}
         </Text>
-        <Text variant="title" color="white">
+        <Text variant="title" color="white" maxFontSizeMultiplier={1.4}>
           {bandName(band, t)}
         </Text>
         <Text variant="small" color="onPrimary">

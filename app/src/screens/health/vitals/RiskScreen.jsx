@@ -42,7 +42,7 @@ const History = ({ history }) => {
             />
           ))}
         </Stack>
-        <Stack row justify="space-between">
+        <Stack row wrap justify="space-between">
           {ends.map(end => (
             <Text key={end} variant="caption" color="muted">
               {end}

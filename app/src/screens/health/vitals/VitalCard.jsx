@@ -1,6 +1,7 @@
 import { leftToRight } from '@rafiq/rules/common/input';
 import { describeRange } from '@rafiq/rules/vitals/describe';
 import { formatValue } from '@rafiq/rules/vitals/kinds';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/common/Card';
 import Icon from '../../../components/common/Icon';
 import IconDisc from '../../../components/common/IconDisc';
@@ -20,27 +21,29 @@ const Latest = ({ kind, latest, unit, age, pressable }) => {
   return (
     <Stack row>
       <IconDisc icon={VITAL_ICONS[kind]} square size={44} />
-      <Stack grow gap={0}>
-        <Text variant="label">{t(pressable ? `twin.vitals.${kind}` : 'health.latest')}</Text>
-        {latest ? (
-          <Stack row wrap align="baseline" gap={6}>
-            <Text variant="title">{leftToRight(formatValue(latest, unit))}</Text>
-            <Text variant="label">{t(`twin.units.${unit}`)}</Text>
+      <Stack row wrap grow gap="xs" justify="space-between">
+        <Stack gap={0} style={styles.value}>
+          <Text variant="label">{t(pressable ? `twin.vitals.${kind}` : 'health.latest')}</Text>
+          {latest ? (
+            <Stack row wrap align="baseline" gap={6}>
+              <Text variant="title">{leftToRight(formatValue(latest, unit))}</Text>
+              <Text variant="label">{t(`twin.units.${unit}`)}</Text>
+            </Stack>
+          ) : (
+            <Text variant="strong">{t('health.noReadings')}</Text>
+          )}
+        </Stack>
+        {latest && (
+          <Stack gap={2} align="flex-end">
+            {severity && (
+              <Pill tone={SEVERITY_TONES[severity]} label={t(`twin.severities.${severity}`)} />
+            )}
+            <Text variant="caption" color="muted">
+              {latest.writeId ? t('unsent.notSent') : when(latest.at)}
+            </Text>
           </Stack>
-        ) : (
-          <Text variant="strong">{t('health.noReadings')}</Text>
         )}
       </Stack>
-      {latest && (
-        <Stack gap={2} align="flex-end">
-          {severity && (
-            <Pill tone={SEVERITY_TONES[severity]} label={t(`twin.severities.${severity}`)} />
-          )}
-          <Text variant="caption" color="muted">
-            {latest.writeId ? t('unsent.notSent') : when(latest.at)}
-          </Text>
-        </Stack>
-      )}
       {pressable && <Icon name="chevron-right" color="muted" />}
     </Stack>
   );
@@ -69,5 +72,9 @@ const VitalCard = ({ vital, age, height, onPress, children }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1 },
+});
 
 export default VitalCard;

@@ -31,9 +31,9 @@ const Figures = ({ vital: { kind, series } }) => {
   const unit = useUnits()(kind);
   if (!series.items.length) return null;
   return (
-    <Stack row style={styles.figures}>
+    <Stack row wrap justify="space-around" style={styles.figures}>
       {Object.entries(summaryOf(series)).map(([name, values]) => (
-        <Stack key={name} grow gap={0} accessible>
+        <Stack key={name} gap={0} accessible>
           <Text variant="caption" center>
             {t(`health.${name}`)}
           </Text>
