@@ -1,5 +1,5 @@
-import { existsSync, openAsBlob } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
 
 // Installing packages clears this folder, so the copy is always of the PGlite in use.
@@ -16,5 +16,5 @@ export async function emptyCluster() {
     await rename(partial, COPY);
     await pglite.close();
   }
-  return openAsBlob(COPY);
+  return new Blob([await readFile(COPY)]);
 }
