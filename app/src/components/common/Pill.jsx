@@ -7,7 +7,7 @@ const Pill = ({ label, tone = 'primary', icon, style }) => (
   <View style={[styles.line, style]}>
     <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="caption" color={tone} style={styles.label}>
+      <Text variant="caption" color={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </View>
