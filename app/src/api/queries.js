@@ -103,7 +103,16 @@ export async function loadList(path, params, options) {
   return pages.flatMap(page => page.items);
 }
 
+const refreshListeners = new Set();
+
+/** Calls `listener` whenever anything is marked to be fetched again. Gives its undoing. */
+export function onRefresh(listener) {
+  refreshListeners.add(listener);
+  return () => refreshListeners.delete(listener);
+}
+
 function invalidate(predicate) {
+  refreshListeners.forEach(listener => listener());
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
     if (latestFetches.has(query)) latestFetches.get(query).outdated = true;
   }

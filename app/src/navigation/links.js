@@ -18,7 +18,7 @@ let waiting;
 let linking;
 
 /** The route that a `rafiq://` link names, or undefined. */
-export function routeOf(link) {
+function routeOf(link) {
   if (!link.startsWith(SCHEME)) return undefined;
   // The navigator compiles its patterns once for each such object.
   linking ??= {

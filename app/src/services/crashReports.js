@@ -5,7 +5,7 @@ const pick = (object = {}, names) =>
   Object.fromEntries(names.filter(name => name in object).map(name => [name, object[name]]));
 
 /** An event with only the allow-listed fields. Messages go too, since they can quote a value. */
-export const allowListed = event => ({
+const allowListed = event => ({
   ...pick(event, ['event_id', 'timestamp', 'platform', 'level', 'release', 'dist', 'debug_meta']),
   contexts: {
     os: pick(event.contexts?.os, ['name', 'version']),

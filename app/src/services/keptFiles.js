@@ -1,5 +1,5 @@
 import { DocumentDirectoryPath, mkdir, readFile, writeFile } from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
 import { currentVault, useSession } from '../api/session';
 import { removePath } from './scratch';
@@ -21,10 +21,6 @@ export async function keepFile({ base64, name, type }) {
 
 export const readKeptBytes = async file =>
   currentVault().open(await readFile(pathOf(file), 'base64'));
-
-/** The file as a `data:` URI, for an image to show. */
-export const keptFileUri = async file =>
-  `data:${file.type};base64,${fromByteArray(await readKeptBytes(file))}`;
 
 export const dropKeptFile = file => removePath(pathOf(file));
 export const dropAllKeptFiles = userId => removePath(folderOf(userId));

@@ -48,7 +48,7 @@ export default {
         ar: 'لا يذكر الجدول كل خدمة باسمها، فاسألنا لتتأكد من خدمة بعينها.',
       },
       notListed: {
-        en: 'I can’t find that in {{name}}’s Table of Benefits, so I can’t say that it is covered. Ask for a callback and we will check for you.',
+        en: 'I can’t find that in {{name}}’s Table of Benefits, so I can’t say that it is covered. Request a callback and we will check for you.',
         ar: 'لم أجد ذلك في جدول منافع {{name}}، فلا أستطيع القول إنه مغطى. اطلب اتصالًا وسنتحقق لك.',
       },
       restNotListed: {

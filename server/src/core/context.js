@@ -1,6 +1,6 @@
 import { dateIn, MINUTE } from '@rafiq/rules/common/calendar';
 
-export const SYSTEM = { kind: 'system', id: null };
+const SYSTEM = { kind: 'system', id: null };
 
 let known = {};
 

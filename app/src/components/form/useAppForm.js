@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import { vibrate } from '../../services/haptics';
 
 /** The message of a rule's `Problem`, in the app's language. */
-export const problemMessage = ({ code, params }) => i18n.t(`errors.${code}`, params);
+const problemMessage = ({ code, params }) => i18n.t(`errors.${code}`, params);
 
 function resolve(values, { schema, context, toInput, validate }) {
   const input = toInput(values);

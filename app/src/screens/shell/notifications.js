@@ -1,6 +1,6 @@
 import { localized } from '@rafiq/rules/common/translations';
 import { get, request } from '../../api/client';
-import { load } from '../../api/queries';
+import { load, refresh } from '../../api/queries';
 import { onSocket } from '../../api/socket';
 import { i18n } from '../../i18n';
 import { PushGateway } from '../../services/push';
@@ -37,7 +37,9 @@ export function followNotifications() {
 
   async function deliverMissed() {
     const { items } = await get('/notifications', { undelivered: true, limit: 200 });
-    if (items.length) await deliver(items.reverse());
+    if (!items.length) return;
+    refresh();
+    await deliver(items.reverse());
   }
 
   PushGateway.register().catch(ignore);

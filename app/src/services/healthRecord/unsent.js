@@ -8,7 +8,7 @@ import { withdrawReadings } from '@rafiq/rules/vitals/withdraw';
 // Nothing about an alert is stored on the phone. It is worked out from the server's last answer and
 // the queued writes, so it survives a restart, and gives way to the server's once they are sent.
 
-export const identityOf = ({ kind, at, value, value2 }) => `${kind} ${at} ${value} ${value2}`;
+const identityOf = ({ kind, at, value, value2 }) => `${kind} ${at} ${value} ${value2}`;
 
 /** A reading of the API, as the rules take it. */
 export const asRulesReading = reading => ({ ...reading, at: Date.parse(reading.takenAt) });
