@@ -117,3 +117,9 @@ test('the demo’s error switch fails members’ routes and spares its own', asy
   await server.anonymous.post('/demo/faults', { errorRate: 0 });
   assert.equal((await family.get('/cards')).items.length, 4);
 });
+
+test('the office passes on a file as it is, even one that holds JSON', async () => {
+  const { principal } = await server.family();
+  const printed = await server.office('fhir', 'export', '--member-id', principal.id);
+  assert.equal(JSON.parse(printed).resourceType, 'Bundle');
+});

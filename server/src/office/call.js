@@ -51,7 +51,9 @@ export async function call(route, { args, query, body }, { url, token, lang }) {
       'idempotency-key': randomUUID(),
     },
   });
-  const isJson = response.headers.get('content-type')?.includes('json');
+  // A file is saved or passed on as it is, even if it holds JSON.
+  const isFile = response.headers.has('content-disposition');
+  const isJson = !isFile && response.headers.get('content-type')?.includes('json');
   if (!isJson && !response.ok) throw new Error(`The server answered ${response.status}.`);
   const answer = await (isJson ? response.json() : response.blob());
   if (response.ok || !answer.error) return answer;
