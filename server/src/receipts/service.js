@@ -1,11 +1,11 @@
 import { randomUUID, subtle } from 'node:crypto';
-import { availableParallelism } from 'node:os';
 import { HOUR } from '@rafiq/rules/common/calendar';
 import { Problem } from '@rafiq/rules/common/problem';
 import { anyOf } from '../core/db/sql.js';
 import { badField, badFields, notFound } from '../core/errors.js';
 import { Download } from '../core/http/download.js';
 import { inspect, PDF } from './inspect.js';
+import { inThreads } from '../core/threads.js';
 
 const JPEG = 'image/jpeg';
 
@@ -15,19 +15,7 @@ const keyOf = (id, thumbnail) => `receipts/${id}${thumbnail ? '-thumbnail' : ''}
 export const fileHashOf = (crypto, sha256) => crypto.hash('receipt', sha256);
 
 // Token checks and file access share libuv's four threads with sharp, so decoding takes two at most.
-let decoders;
-async function decode(file) {
-  decoders ??= import('piscina').then(
-    ({ Piscina }) =>
-      new Piscina({
-        filename: new URL('./worker.js', import.meta.url).href,
-        minThreads: 0,
-        maxThreads: availableParallelism() > 2 ? 2 : 1,
-        idleTimeout: 30_000,
-      }),
-  );
-  return (await decoders).run(file);
-}
+const decode = inThreads(new URL('./worker.js', import.meta.url));
 
 /** One file at a time, so that members who upload together take turns. */
 async function readAll({ uploads, crypto }) {
