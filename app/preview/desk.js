@@ -52,4 +52,5 @@ for (const button of app.querySelectorAll('[data-minutes]')) {
   button.onclick = () => post('/demo/clock', { advanceMinutes: +button.dataset.minutes });
 }
 showDemo();
-setInterval(showSms, 1000);
+// The server may be restarting.
+setInterval(() => showSms().catch(() => {}), 1000);
