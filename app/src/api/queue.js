@@ -29,10 +29,14 @@ export async function openQueue({ store, send, isPassing, onChange, onSent, onRe
     watchers.delete(id);
   }
 
-  async function remove(id) {
-    await store.remove(id);
+  function unlist(id) {
     failures.delete(id);
     change(writes.filter(write => write.id !== id));
+  }
+
+  async function remove(id) {
+    await store.remove(id);
+    unlist(id);
   }
 
   function rest({ id }) {
@@ -71,7 +75,7 @@ export async function openQueue({ store, send, isPassing, onChange, onSent, onRe
       else {
         await store.remove(write.id);
         await onSent(write, outcome.answer);
-        await remove(write.id);
+        unlist(write.id);
         settle(write.id, 'resolve', { sent: true, answer: outcome.answer });
       }
     } catch (error) {
