@@ -30,7 +30,7 @@ export const isLive = () => Boolean(socket?.connected);
 
 /** Sends an event and gives the server's answer, or throws as a request would. */
 export async function askSocket(event, body) {
-  if (!socket?.connected) throw offlineError();
+  if (!isLive()) throw offlineError();
   const answer = await socket
     .timeout(15_000)
     .emitWithAck(event, body)

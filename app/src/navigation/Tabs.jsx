@@ -9,9 +9,9 @@ const Tab = createBottomTabNavigator();
 const OPTIONS = { headerShown: false };
 
 const tabScreens = () =>
-  Object.keys(TAB_ICONS)
-    .filter(name => allScreens()[name])
-    .map(name => <Tab.Screen key={name} name={name} component={routeScreen(allScreens()[name])} />);
+  Object.keys(TAB_ICONS).map(name => (
+    <Tab.Screen key={name} name={name} component={routeScreen(allScreens()[name])} />
+  ));
 
 const Tabs = () => {
   const [screens] = useState(tabScreens);
