@@ -80,7 +80,7 @@ export async function book(ctx) {
     .values({
       ...body,
       id,
-      reference: nextReference('B'),
+      reference: nextReference('A'),
       providerId: slot.providerId,
       slotStart: slot.start,
       status: 'booked',
