@@ -56,6 +56,14 @@ test('amounts are read as people type them', () => {
     ['2.755', 'KWD', 2755],
     ['١٬٢٥٠', 'KWD', 1250000],
     ['1500.00', 'JPY', 1500],
+    ['SAR 1,250.50', 'SAR', 125050],
+    ['sr120', 'SAR', 12000],
+    ['S.R. 120', 'SAR', 12000],
+    ['120 riyals', 'SAR', 12000],
+    ['١٢٠٫٥ ر.س.', 'SAR', 12050],
+    ['120 ريال سعودي', 'SAR', 12000],
+    ['18.600 دينار', 'KWD', 18600],
+    ['$15', 'USD', 1500],
   ];
   for (const [text, currency, minor] of cases) assert.equal(toMinor(text, currency), minor, text);
   assert.equal(formatMoney(toMajor(115, 'SAR'), 'SAR', 'en'), 'SAR\u00a01.15');
@@ -69,6 +77,13 @@ test('an amount is refused, never rounded or guessed', () => {
     ['-5', 'SAR', 'amountNegative'],
     ['1e3', 'SAR', 'amountInvalid'],
     ['.', 'SAR', 'amountInvalid'],
+    ['SAR', 'SAR', 'amountInvalid'],
+    ['SR.50', 'SAR', 'amountInvalid'],
+    ['5k', 'SAR', 'amountInvalid'],
+    ['SAR -5', 'SAR', 'amountNegative'],
+    ['$15', 'SAR', 'amountOtherCurrency'],
+    ['120 درهم', 'SAR', 'amountOtherCurrency'],
+    ['AED 120', 'SAR', 'amountOtherCurrency'],
     ['1,2,3', 'SAR', 'amountInvalid'],
     ['9'.repeat(15), 'SAR', 'amountTooLarge'],
     ['5', 'XYZ', 'currencyUnknown'],
@@ -84,6 +99,8 @@ test('every amount survives the trip through JSON and through its printed form',
       const major = toMajor(minor, currency);
       assert.equal(toMinor(major, currency), minor);
       assert.equal(toMinor(formatAmount(major, currency), currency), minor);
+      for (const language of ['en', 'ar'])
+        assert.equal(toMinor(formatMoney(major, currency, language), currency), minor);
     }),
   );
 });

@@ -1,4 +1,4 @@
-import { foldDigits } from './input.js';
+import { foldDigits, foldSearch } from './input.js';
 import { Problem } from './problem.js';
 
 /** ISO 4217 codes by their number of decimals. */
@@ -19,8 +19,35 @@ const EXPONENTS = Object.fromEntries(
 );
 const MAX_WHOLE_DIGITS = 11;
 
+/** What receipts call the region's currencies, beside their codes. The Arabic symbol is first. */
+const NAMES = {
+  AED: ['د.إ', 'درهم', 'درهم إماراتي', 'dirham', 'Dh'],
+  BHD: ['د.ب', 'دينار', 'دينار بحريني', 'dinar', 'BD'],
+  EGP: ['ج.م', 'جنيه', 'جنيه مصري', 'LE'],
+  JOD: ['د.أ', 'دينار', 'دينار أردني', 'dinar', 'JD'],
+  KWD: ['د.ك', 'دينار', 'دينار كويتي', 'dinar', 'KD'],
+  OMR: ['ر.ع', 'ريال', 'ريال عماني', 'rial', 'RO'],
+  QAR: ['ر.ق', 'ريال', 'ريال قطري', 'riyal', 'QR'],
+  SAR: ['ر.س', 'ريال', 'ريال سعودي', 'riyal', 'Saudi riyal', 'SR', '\u20c1'],
+};
+const SIGNS = { EUR: '€', GBP: '£', INR: '₹', USD: '$' };
+/** Words or a sign before or after a number. "SR.50" may be 50 or a half, so it is left as it is. */
+const LABEL = /^[^\d.,-][^\d,-]*(?<!\.)(?=[\d-])|\s*[^\d\s.,-][^\d,-]*$/;
+
 export const CURRENCIES = Object.keys(EXPONENTS).sort();
 export const exponentOf = currency => EXPONENTS[currency];
+
+/** Drops the name of an amount's own currency, and refuses the code or sign of another. */
+function withoutLabel(text, currency) {
+  const key = name => foldSearch(name).replace(/[.\s]|s$/g, '');
+  const [label] = LABEL.exec(text) ?? [];
+  if (!label) return text;
+  const isNamed = code =>
+    [code, SIGNS[code], ...(NAMES[code] ?? [])].some(name => name && key(name) === key(label));
+  if (isNamed(currency)) return text.replace(LABEL, '');
+  if (CURRENCIES.some(isNamed)) throw new Problem('amountOtherCurrency', { currency });
+  return text;
+}
 
 /** Rewrites grouped digits and a decimal comma as plain `1234.5`. */
 function plainDecimal(text, exponent) {
@@ -44,7 +71,7 @@ function plainDecimal(text, exponent) {
 export function toMinor(amount, currency) {
   const exponent = exponentOf(currency);
   if (exponent === undefined) throw new Problem('currencyUnknown');
-  const text = foldDigits(amount);
+  const text = withoutLabel(foldDigits(amount), currency);
   if (/^-\s*[\d.]/.test(text)) throw new Problem('amountNegative');
   const parts = /^(?=\.?\d)0*(\d*)(?:\.(\d*))?$/.exec(plainDecimal(text, exponent));
   if (!parts) throw new Problem('amountInvalid');
@@ -69,19 +96,8 @@ export function formatAmount(major, currency) {
   return fraction ? `${grouped}.${fraction}` : grouped;
 }
 
-const ARABIC_SYMBOLS = {
-  AED: 'د.إ',
-  BHD: 'د.ب',
-  EGP: 'ج.م',
-  JOD: 'د.أ',
-  KWD: 'د.ك',
-  OMR: 'ر.ع',
-  QAR: 'ر.ق',
-  SAR: 'ر.س',
-};
-
 /** `SAR 1,250.50` in English, `1,250.50 ر.س` in Arabic. */
 export const formatMoney = (major, currency, language) =>
   language === 'ar'
-    ? `${formatAmount(major, currency)}\u00a0${ARABIC_SYMBOLS[currency] ?? currency}`
+    ? `${formatAmount(major, currency)}\u00a0${NAMES[currency]?.[0] ?? currency}`
     : `${currency}\u00a0${formatAmount(major, currency)}`;

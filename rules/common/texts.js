@@ -38,6 +38,10 @@ export default {
       en: 'Enter the amount in digits, like 250.50.',
       ar: 'أدخل المبلغ بالأرقام، مثل 250.50.',
     },
+    amountOtherCurrency: {
+      en: 'This amount names a currency other than {{currency}}. Choose the one on the receipt.',
+      ar: 'هذا المبلغ مكتوب بعملة غير {{currency}}. اختر العملة المذكورة في الإيصال.',
+    },
     amountZero: { en: 'The amount must be above 0.', ar: 'يجب أن يكون المبلغ أكبر من صفر.' },
     amountNegative: { en: 'The amount cannot be negative.', ar: 'لا يمكن أن يكون المبلغ سالبًا.' },
     amountTooLarge: { en: 'This amount is too large.', ar: 'هذا المبلغ أكبر من المسموح.' },

@@ -43,13 +43,12 @@ function percent(content) {
   return number;
 }
 
-/** An amount, which may repeat its row's currency. `decimalMark` settles 1,250 against 1.250. */
-function amount(content, { decimalMark }, record) {
+/** An amount, which may name its currency. `decimalMark` settles 1,250 against 1.250. */
+function amount(content, { decimalMark }) {
   if (typeof content === 'number') return content;
-  const currency = String(record.currency).trim().toUpperCase();
-  const text = foldDigits(content).toUpperCase().replace(currency, '').trim();
+  const text = foldDigits(content);
   if (SCIENTIFIC.test(text)) throw new Problem('importDigitsLost');
-  const [, whole, mark, rest] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text) ?? [];
+  const [, whole, mark, rest] = /^(\D*[1-9]\d{0,2})([.,])(\d{3}\D*)$/.exec(text) ?? [];
   if (!decimalMark || !mark) return text;
   return mark === (decimalMark === 'comma' ? ',' : '.') ? `${whole}.${rest}` : whole + rest;
 }
@@ -71,7 +70,7 @@ export const cell = {
   code,
   decimal,
   percent,
-  amount: Object.assign(amount, { needsRow: true }),
+  amount,
   choice,
   list: content =>
     String(content)

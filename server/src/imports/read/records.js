@@ -13,11 +13,11 @@ const OLD_OR_LOCKED_WORKBOOK = 'd0cf11e0';
 /** Reads a column's cells. Most columns repeat a few values, so the first of them are remembered. */
 function columnReader(read = String, options) {
   const known = new Map();
-  return (cell, row) => {
+  return cell => {
     if (known.has(cell)) return known.get(cell);
     const content = contentOf(cell);
-    const value = content === undefined ? undefined : read(content, options, row);
-    if (known.size < REMEMBERED_CELLS && !read.needsRow) known.set(cell, value);
+    const value = content === undefined ? undefined : read(content, options);
+    if (known.size < REMEMBERED_CELLS) known.set(cell, value);
     return value;
   };
 }
@@ -33,7 +33,7 @@ function readRow({ kind, header, readers, options }, cells) {
   const unread = {};
   for (const [name, cell] of Object.entries(raw)) {
     try {
-      const value = readers[name](cell, raw);
+      const value = readers[name](cell);
       if (value !== undefined) record[name] = value;
     } catch (error) {
       if (!(error instanceof Problem)) throw error;
