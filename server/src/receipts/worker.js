@@ -7,10 +7,12 @@ const THUMBNAIL_SIDE = 240;
 sharp.concurrency(1);
 sharp.cache(false);
 
-async function decodable(bytes, type) {
-  if (!type.startsWith('image/hei')) return bytes;
-  const { default: convert } = await import('heic-convert');
-  return convert({ buffer: bytes, format: 'JPEG' });
+/** Prebuilt sharp cannot decode HEIC, so libheif hands it the pixels, already upright. */
+async function open(bytes, type) {
+  if (!type.startsWith('image/hei')) return sharp(bytes, { autoOrient: true, failOn: 'error' });
+  const { default: decode } = await import('heic-decode');
+  const { data, width, height } = await decode({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
 /**
@@ -18,7 +20,7 @@ async function decodable(bytes, type) {
  * long till receipt keeps its width.
  */
 async function normalise({ bytes, type }) {
-  const source = sharp(await decodable(bytes, type), { autoOrient: true, failOn: 'error' });
+  const source = await open(bytes, type);
   const { width, height } = (await source.metadata()).autoOrient;
   const scale = Math.min(1, Math.sqrt(KEPT_PIXELS / (width * height)));
   const side = length => Math.min(JPEG_MAX_SIDE, Math.ceil(length * scale));
