@@ -108,7 +108,8 @@ export default {
     should i eat, can i eat, can i drink, help with, helps, treatment for, medicine for, risk of,
     tylenol, advil, ointment, cream, overcome, ease, soothe, should i get, should i, get pregnant,
     do i have cancer, food, vitamin, protein, exercise, missed my, forgot to take, forgot my,
-    fasting, can i fast, how do you catch, can you catch, put on a, شخص لي, تشخيص, معدي, وش آخذ,
+    fasting, can i fast, how do you catch, can you catch, put on a, recover*, came back at, came back high,
+    came back low, شخص لي, تشخيص, معدي, وش آخذ,
     إيش آخذ, شنو آخذ, شو آخذ, ماذا آخذ, أقدر آخذ, جرعة, آثار جانبية, أضرار, يضر, تضر, مضر, آمن,
     أسباب, علامات, أعالج, وش علاج, ما علاج, ما هو علاج, أتخلص, وقاية, بنادول, بندول, بروفين, أسبرين,
     مسكن, ينفع, أنحف, طبيعي, خطير, مفيد, فوائد, ينتقل, أخفف, مرهم, لازم أروح, أصوم, صيام, نسيت آخذ,
@@ -133,5 +134,5 @@ export default {
   blood: 'blood, دم',
   heart: 'heart, قلب',
   head: 'head, neck, رأس, راس, رقبة',
-  ingested: 'swallow*, بلع*, ابتلع*',
+  ingested: 'swallow*, got into, got hold of, بلع*, ابتلع*',
 };

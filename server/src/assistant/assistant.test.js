@@ -68,6 +68,18 @@ test('cover comes from the table of the person asked about, in the language aske
   );
 });
 
+test('a question that only mentions a service is not answered with its figures', async () => {
+  const ask = await asker(await server.family());
+  for (const question of [
+    'what does hba1c of 7 mean',
+    'how long does it take to recover from surgery',
+    'how many teeth does a shark have',
+    'ابي وصفة كبسة',
+  ]) {
+    assert.doesNotMatch((await ask(question)).body, /\d\.00/, question);
+  }
+});
+
 test('it states no figure for what the table lacks or for a stranger, and offers a callback', async () => {
   const ask = await asker(await server.family());
   await ask('teeth');

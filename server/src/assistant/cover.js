@@ -68,6 +68,11 @@ const notListed = ({ say, callMe }, { about, open }) => ({
 function benefit(talk, person) {
   const found = findBenefits(person.benefits, talk.question.corrected).slice(0, MAX_LISTED);
   if (!found.length) return notListed(talk, person);
+  const links = [person.open('benefits'), talk.callMe('cover')];
+  if (talk.question.isVague) {
+    const names = listOf(talk, found, each => talk.local(each, 'name'));
+    return { text: lines(talk.say('cover.ifCover', person.about), names), links };
+  }
   return {
     text: lines(
       talk.say('cover.fromTable', person.about),
@@ -78,7 +83,7 @@ function benefit(talk, person) {
           : 'cover.toBeSure',
       ),
     ),
-    links: [person.open('benefits'), talk.callMe('cover')],
+    links,
   };
 }
 
@@ -90,7 +95,13 @@ function listOf(talk, benefits, describe) {
   ];
 }
 
+const plan = ({ say }, { about, open, isActive }) => ({
+  text: sentences(say('cover.plan', about), isActive && say('cover.active')),
+  links: [open('policies'), open('benefits'), open('cards')],
+});
+
 function benefits(talk, person) {
+  if (talk.question.isVague) return plan(talk, person);
   if (!person.benefits.length) return notListed(talk, person);
   return {
     text: lines(
@@ -100,11 +111,6 @@ function benefits(talk, person) {
     links: [person.open('benefits'), person.open('policies')],
   };
 }
-
-const plan = ({ say }, { about, open, isActive }) => ({
-  text: sentences(say('cover.plan', about), isActive && say('cover.active')),
-  links: [open('policies'), open('benefits'), open('cards')],
-});
 
 function needsApproval(talk, person) {
   if (!person.benefits.length) return notListed(talk, person);

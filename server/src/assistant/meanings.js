@@ -6,6 +6,8 @@ export const MODEL_FILE = new URL('model.json', import.meta.url);
 /** What the rules' own choice adds to its chance. */
 const RULES_VOTE = 0.3;
 const EMERGENCY_CHANCE = 0.4;
+/** Under this chance that cover was asked about, only a plain question gets the table's figures. */
+const COVER_CHANCE = 0.7;
 /** A meaning that quotes figures is dropped when any of its rules holds, whoever chose it. */
 const NOT_ASKED = {
   benefit: [
@@ -30,19 +32,23 @@ export const labelOf = intent => (intent === 'notListed' ? 'benefit' : intent);
  */
 export function weighed(question) {
   model ??= readModel();
-  const { intents, concepts } = question;
+  const { intents, concepts, corrected } = question;
   const chances = chancesOf(model, featuresOf(question));
+  const chanceOf = label => chances[model.labels.indexOf(label)];
   const ruled = intents.find(intent => intent !== 'faq') ?? 'unsure';
   const [{ label }] = model.labels
-    .map((label, at) => ({ label, score: chances[at] + (label === labelOf(ruled)) * RULES_VOTE }))
+    .map(label => ({ label, score: chanceOf(label) + (label === labelOf(ruled)) * RULES_VOTE }))
     .filter(({ label }) => label !== 'emergency')
     .sort((a, b) => b.score - a.score);
   const learnt = label === 'benefit' && !concepts.has('listed') ? 'notListed' : label;
+  const isPlain =
+    corrected.split(' ').length <= 2 || holds('cover|terms|benefits !unknown', concepts);
   return {
     ...question,
     intents: (label === labelOf(ruled) ? intents : [learnt, ...intents]).filter(
       intent => !NOT_ASKED[intent]?.some(rule => holds(rule, concepts)),
     ),
-    soundsUrgent: chances[model.labels.indexOf('emergency')] > EMERGENCY_CHANCE,
+    soundsUrgent: chanceOf('emergency') > EMERGENCY_CHANCE,
+    isVague: !isPlain && chanceOf('benefit') + chanceOf('benefits') < COVER_CHANCE,
   };
 }

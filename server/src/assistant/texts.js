@@ -32,6 +32,10 @@ export default {
         ar: 'تبدأ تغطية {{name}} في {{start}}، ولا تشمل أي علاج قبل ذلك.',
       },
       fromTable: { en: 'From {{name}}’s Table of Benefits:', ar: 'من جدول منافع {{name}}:' },
+      ifCover: {
+        en: 'If you are asking about cover, open {{name}}’s Table of Benefits for the limit and copay of:',
+        ar: 'إن كان سؤالك عن التغطية، فافتح جدول منافع {{name}} لتعرف الحد ونسبة التحمّل في:',
+      },
       terms: {
         en: '{{benefit}}: the limit is {{limit}}, of which {{remaining}} remains. Your copay is {{copay}}%.',
         ar: '{{benefit}}: الحد {{limit}}، والمتبقي منه {{remaining}}. نسبة التحمّل {{copay}}%.',
