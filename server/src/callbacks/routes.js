@@ -36,7 +36,6 @@ export default [
     method: 'POST',
     url: '/callbacks',
     summary: 'Ask for a call. Asking again about the same topic and record gives the open request.',
-    status: 201,
     access: ofMember({ consentFree: true }),
     body: callbackSchema,
     creates: { table: 'callbacks', answer: presentCallback },

@@ -98,7 +98,6 @@ export const routes = [
     summary: 'Write to a member as the care team',
     office: 'chat send',
     access: staff(['care']),
-    status: 201,
     creates: { table: 'chatMessages', answer: (ctx, message) => message },
     body: messageSchema.keys({
       memberId,

@@ -133,7 +133,6 @@ export default [
     method: 'POST',
     url: '/claims',
     summary: 'File a cash claim with its receipts',
-    status: 201,
     access: ofMember(),
     body: cashClaimSchema,
     creates: { table: 'claims', answer: presentClaim },

@@ -87,7 +87,6 @@ export default [
     url: '/staff/claims',
     summary: 'File a claim that a provider billed directly',
     office: 'claims create',
-    status: 201,
     access: staff(['claims']),
     body: joi.object({
       id: field.id(),

@@ -81,7 +81,6 @@ export default [
     summary: 'Add a form template. Templates never change, so answers keep their questions.',
     office: 'forms add-template',
     access: staff(TEAMS),
-    status: 201,
     body: templateSchema.keys({
       id: field.id(),
       team: field.oneOf(TEAMS).default('care').description('The only role that reads its answers'),
@@ -112,7 +111,6 @@ export default [
     summary: 'Ask a member to fill in a form',
     office: 'forms assign',
     access: staff(TEAMS),
-    status: 201,
     body: joi.object({
       id: field.id(),
       memberId: field.text(64).required().description('An id or a membership number'),

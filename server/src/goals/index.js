@@ -20,7 +20,6 @@ const routes = [
     method: 'POST',
     url: '/goals',
     summary: 'Set a goal. One for blood pressure is systolic, and one for heart rate is at rest.',
-    status: 201,
     access: ofMember(),
     body: goalSchema,
     creates: { table: 'goals', answer: presentGoal },

@@ -58,7 +58,6 @@ export default [
     summary: 'Enrol a member: name a condition, a template, or a name and steps of your own',
     office: 'programs assign',
     access: staff(['care']),
-    status: 201,
     creates: { table: 'programs', answer: presentProgram },
     body: joi.object({
       id: field.id(),
@@ -78,7 +77,6 @@ export default [
     summary: 'Add a step to a program',
     office: 'programs add-step',
     access: ofProgram,
-    status: 201,
     creates: { table: 'steps', answer: (ctx, step) => presentStep(step) },
     body: stepSchema.keys({ id: field.id() }),
     handler: ctx => addStep(ctx, ctx.record, ctx.body),
@@ -107,7 +105,6 @@ export default [
     summary: 'Send a member guidance to acknowledge',
     office: 'interventions send',
     access: staff(['care']),
-    status: 201,
     creates: { table: 'interventions', answer: (ctx, intervention) => intervention },
     body: joi.object({
       id: field.id(),

@@ -68,7 +68,6 @@ export default [
     summary: 'Publish an FAQ or an article',
     office: 'articles publish',
     access: staff(EDITORS),
-    status: 201,
     creates: { table: 'articles', answer: (ctx, article) => article },
     body: content
       .fork(['title', 'body'], part => part.required())

@@ -37,7 +37,6 @@ const routes = [
     summary: 'Publish an offer',
     office: 'offers add',
     access: staff(['admin']),
-    status: 201,
     body: joi.object({
       id: field.id(),
       category: field.oneOf(CATEGORIES).default('other'),

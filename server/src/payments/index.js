@@ -29,7 +29,6 @@ const routes = [
     url: '/staff/payment-batches',
     summary: 'Put approved cash claims with a verified account into a batch for the bank',
     office: 'payments batch',
-    status: 201,
     access: staff(['claims']),
     body: joi.object({
       id: field.id(),

@@ -76,7 +76,6 @@ export default [
     url: '/staff/pre-approvals',
     summary: 'Record a provider’s request, which starts its answer deadline',
     office: 'pre-approvals create',
-    status: 201,
     access: staff(['claims']),
     body: preApprovalSchema,
     creates: { table: 'preApprovals', answer: presentOne },

@@ -63,7 +63,7 @@ export async function mountApi(app, services) {
   await app.register(multipart);
   for (const feature of services.features) await feature.plugin?.(app, services);
   const operations = services.features.flatMap(({ name, routes = [] }) =>
-    routes.map(route => ({ ...route, feature: name })),
+    routes.map(route => ({ status: route.creates ? 201 : 200, ...route, feature: name })),
   );
   for (const operation of operations) addRoute(app, services, operation);
   let openApi;

@@ -16,7 +16,7 @@ function bodyOf({ body, upload, file }) {
 }
 
 function operationSchema(operation) {
-  const { summary, access, query, upload, file, status = 200, feature } = operation;
+  const { summary, access, query, upload, file, status, feature } = operation;
   const body = bodyOf(operation);
   return {
     summary,

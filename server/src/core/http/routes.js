@@ -57,7 +57,7 @@ async function answer(services, operation, request, reply) {
     key,
     text: request.text,
   });
-  reply.code(operation.status ?? 200);
+  reply.code(operation.status);
   if (!(result instanceof Download)) return result ?? {};
   reply.type(result.type).header('content-disposition', `inline; filename="${result.name}"`);
   return result.bytes;
