@@ -1,10 +1,10 @@
-import { useController } from 'react-hook-form';
 import Field from './Field';
 import Input from './Input';
+import { useField } from './useField';
 
 /** `clean` rewrites each change before it is kept. Other props are the Input's. */
 const TextField = ({ form, name, label, hint, grow, clean = same => same, ...rest }) => {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useField(form, name);
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} grow={grow}>
       <Input

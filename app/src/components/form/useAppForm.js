@@ -35,9 +35,10 @@ export function useAppForm({ defaultValues, schema, context, toInput = same => s
     resolver: resolve,
   });
   const [error, setError] = useState();
+  const [shownFields] = useState(() => new Set());
 
   function show(messages, fallback) {
-    const shown = Object.keys(messages).filter(name => form.control._names.mount.has(name));
+    const shown = Object.keys(messages).filter(name => shownFields.has(name));
     for (const name of shown)
       form.setError(name, { message: messages[name] }, { shouldFocus: true });
     setError(shown.length ? undefined : fallback);
@@ -55,7 +56,7 @@ export function useAppForm({ defaultValues, schema, context, toInput = same => s
         }
       },
       errors => {
-        const beside = [...form.control._names.mount].some(name => get(errors, name));
+        const beside = [...shownFields].some(name => get(errors, name));
         setError(
           beside ? undefined : (Object.values(errors)[0].message ?? i18n.t('errors.invalid')),
         );
@@ -63,5 +64,5 @@ export function useAppForm({ defaultValues, schema, context, toInput = same => s
       },
     );
 
-  return { ...form, error, submit };
+  return { ...form, error, shownFields, submit };
 }

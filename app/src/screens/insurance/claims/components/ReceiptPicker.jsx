@@ -1,6 +1,6 @@
 import { MAX_RECEIPT_BYTES, MAX_RECEIPT_MEGABYTES, MAX_RECEIPTS } from '@rafiq/rules/claims/filing';
 import { useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../../../components/common/Button';
 import Notice from '../../../../components/common/Notice';
@@ -8,6 +8,7 @@ import PermissionNotice from '../../../../components/common/PermissionNotice';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
 import Field from '../../../../components/form/Field';
+import { useField } from '../../../../components/form/useField';
 import { useText } from '../../../../hooks/useText';
 import { dropKeptFile, keepFile } from '../../../../services/keptFiles';
 import { pickDocuments, pickPhotos, takePhoto } from '../../../../services/pickers';
@@ -32,7 +33,7 @@ async function keep(picked, held) {
 /** A form's `receipts`: photos and PDFs, kept encrypted on the phone from the moment they are picked. */
 const ReceiptPicker = ({ form }) => {
   const { t } = useText();
-  const { field, fieldState } = useController({ control: form.control, name: 'receipts' });
+  const { field, fieldState } = useField(form, 'receipts');
   const { isSubmitting } = useFormState({ control: form.control });
   const [faults, setFaults] = useState([]);
   const receipts = field.value;
