@@ -42,7 +42,7 @@ test('acceptance 4: a claim with two photos is submitted, then approved with a n
   await app.signIn(family);
   await app.open('claims/new');
   await app.choose('Patient', 'Lina');
-  await form.fill({ date: server.today() });
+  await form.fill();
   await app.see('SAR 800.00');
   await form.submit();
   await app.see(/^Submitted$/);
@@ -50,6 +50,7 @@ test('acceptance 4: a claim with two photos is submitted, then approved with a n
 
   const [claim] = (await family.get('/claims?detail=true')).items;
   expect([claim.memberId, claim.attachments.length]).toEqual([family.child.id, 2]);
+  expect(claim.serviceDate).toBe('2026-03-01');
   await move(server.staff, claim, 'approved');
   await app.see(/^Approved$/);
   await app.see('We transfer the money to your account');

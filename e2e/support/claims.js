@@ -3,6 +3,7 @@ import { newReceipt } from '../../server/testing/claims.js';
 const WORDS = {
   en: {
     date: 'Service date',
+    yesterday: 'Yesterday',
     provider: 'Provider',
     benefit: 'Benefit',
     dental: 'Dental treatment',
@@ -13,6 +14,7 @@ const WORDS = {
   },
   ar: {
     date: 'تاريخ الخدمة',
+    yesterday: 'أمس',
     provider: 'مقدم الخدمة',
     benefit: 'المنفعة',
     dental: 'علاج الأسنان',
@@ -43,9 +45,9 @@ export function claimForm(app, language = 'en') {
       await app.control(`${words.view} ${count}`).waitFor();
     },
 
-    /** A dental bill with two photos. */
-    async fill({ date, provider = 'Pearl Dental', amount = '1000' }) {
-      await app.pick(words.date, date);
+    /** A dental bill with two photos, from yesterday unless it has a `date`. */
+    async fill({ date, provider = 'Pearl Dental', amount = '1000' } = {}) {
+      await (date ? app.pick(words.date, date) : app.tap(words.yesterday));
       await app.fill(words.provider, provider);
       await app.choose(words.benefit, words.dental);
       await app.fill(words.amount, amount);

@@ -52,8 +52,6 @@ export default {
     chooseTime: { en: 'Choose a time', ar: 'اختر وقتًا' },
     day: { en: 'Day', ar: 'اليوم' },
     time: { en: 'Time', ar: 'الوقت' },
-    today: { en: 'Today', ar: 'اليوم' },
-    tomorrow: { en: 'Tomorrow', ar: 'غدًا' },
     hours: { en: '{{from}}–{{to}}', ar: '{{from}} إلى {{to}}' },
     window: { en: '{{day}}, {{from}}–{{to}}', ar: '{{day}}، من {{from}} إلى {{to}}' },
     by: { en: '{{day}}, by {{time}}', ar: '{{day}}، قبل {{time}}' },

@@ -10,7 +10,7 @@ export function useWindowText() {
   const now = useNow();
   const day = instant => {
     const near = NEAR_DAYS[differenceInCalendarDays(new Date(instant), now)];
-    return near ? t(`callbacks.${near}`) : date(instant, 'day');
+    return near ? t(`common.${near}`) : date(instant, 'day');
   };
   const times = (start, end) => ({ from: date(start, 'time'), to: date(end, 'time') });
   const hours = (start, end) => t('callbacks.hours', times(start, end));

@@ -1,5 +1,4 @@
-import { checklistFor, FILING_DAYS, hasActiveCover } from '@rafiq/rules/claims/filing';
-import { addDays } from '@rafiq/rules/common/calendar';
+import { checklistFor, hasActiveCover } from '@rafiq/rules/claims/filing';
 import { CURRENCIES, toMajor } from '@rafiq/rules/common/money';
 import { check, field, joi } from '@rafiq/rules/common/schema';
 import { describeDocument } from '@rafiq/rules/reasons/documents';
@@ -11,7 +10,6 @@ import Screen from '../../../../components/common/Screen';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
 import ControlField from '../../../../components/form/ControlField';
-import DatePicker from '../../../../components/form/DatePicker';
 import Select from '../../../../components/form/Select';
 import TextField from '../../../../components/form/TextField';
 import { askForCall } from '../../../../components/records/askForCall';
@@ -26,6 +24,7 @@ import Estimate from './Estimate';
 import { formSchema, UNSURE } from './formSchema';
 import PreApprovalField from './PreApprovalField';
 import ProviderField from './ProviderField';
+import ServiceDateField from './ServiceDateField';
 import { useCover } from './useCover';
 import { usePreview } from './usePreview';
 import { LimitWarning, LookAlikeWarning } from './Warnings';
@@ -144,11 +143,8 @@ const ClaimForm = ({ start, draft, onFiled, onDiscarded }) => {
             action={askForCall(t, { topic: 'cover' })}
           />
         )}
-        <ControlField
-          as={DatePicker}
+        <ServiceDateField
           {...control('serviceDate')}
-          min={addDays(today, -FILING_DAYS)}
-          max={today}
           onChange={serviceDate => setVisit({ ...visit, serviceDate })}
         />
         <ProviderField {...control('providerName')} />
