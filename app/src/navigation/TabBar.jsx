@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   active: { backgroundColor: colors.tabActive },
   mark: {
     position: 'absolute',
-    top: 0,
+    top: 4,
     width: 28,
     height: 3,
     borderRadius: 2,

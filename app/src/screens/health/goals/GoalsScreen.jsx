@@ -22,9 +22,11 @@ const pathOf = goal => `/goals/${goal.id}`;
 const GoalCard = ({ goal, readOnly }) => {
   const { t, date } = useText();
   const { metric, status, direction, target, latest, progress, endDate, metAt } = goal;
+  const { today } = useFamily();
   const unit = useUnits()(metric);
   const shown = value => describeValue({ value }, unit, t);
   const title = t(`goals.metrics.${metric}`);
+  const reading = endDate < today ? 'goals.atEnd' : 'goals.latest';
 
   async function remove() {
     const question = { title: t('goals.removeAsk'), action: t('common.delete'), destructive: true };
@@ -58,7 +60,7 @@ const GoalCard = ({ goal, readOnly }) => {
         }
       />
       <ProgressTrack
-        label={latest == null ? t('goals.noReading') : t('goals.latest', { value: shown(latest) })}
+        label={latest == null ? t('goals.noReading') : t(reading, { value: shown(latest) })}
         value={progress == null ? '' : `${Math.floor(progress * 100)}%`}
         share={progress ?? 0}
         tone={status === 'active' ? 'primary' : TONES[status]}

@@ -31,6 +31,7 @@ export default {
       'يتحقق الهدف متى بلغت إحدى القراءات القيمة المستهدفة قبل نهاية هذا اليوم.',
     ),
     latest: text('Latest: {{value}}', 'آخر قراءة: {{value}}'),
+    atEnd: text('At the end: {{value}}', 'عند انتهاء المدة: {{value}}'),
     noReading: text('No reading yet', 'لا قراءة بعد'),
     status: {
       active: text('In progress', 'قيد التنفيذ'),

@@ -1,6 +1,6 @@
 import { daysBetween } from '@rafiq/rules/common/calendar';
 import { describeFactor } from '@rafiq/rules/vitals/describe';
-import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import Card from '../../../components/common/Card';
 import HeroCard from '../../../components/common/HeroCard';
 import Notice from '../../../components/common/Notice';
@@ -18,30 +18,37 @@ import { useRecord } from '../shared/useRecord';
 import RiskRing from './RiskRing';
 
 const FACTOR_TONES = { age: 'neutral', condition: 'primary', alert: 'waiting' };
-const BAR_HEIGHT = 72;
+const HEIGHT = 72;
 
 /** Each score stands until the next, so a step is as wide as it lasted. */
 const History = ({ history }) => {
   const { t, date } = useText();
   const top = Math.max(25, ...history.map(({ score }) => score));
+  const x = day => daysBetween(history[0].date, day.date);
+  const y = day => (1 - day.score / top) * HEIGHT;
+  const days = x(history[history.length - 1]) + 1;
+  const steps = `M0,${y(history[0])}${history.map(day => `H${x(day)}V${y(day)}`).join('')}H${days}`;
   const ends = [history[0], history[history.length - 1]].map(day =>
     t('risk.on', { score: day.score, date: date(day.date, 'dayMonth') }),
   );
   return (
     <Card title={t('risk.history')} icon="chart-timeline-variant">
       <LeftToRight accessible role="img" aria-label={ends.join(t('health.listComma'))}>
-        <Stack row gap={0} align="flex-end" style={styles.bars}>
-          {history.map((day, index) => (
-            <View
-              key={day.date}
-              style={[
-                styles.bar,
-                { flex: daysBetween(day.date, history[index + 1]?.date ?? day.date) || 1 },
-                { height: 2 + (day.score / top) * BAR_HEIGHT },
-              ]}
-            />
-          ))}
-        </Stack>
+        <Svg
+          width="100%"
+          height={HEIGHT + 4}
+          viewBox={`0 -2 ${days} ${HEIGHT + 4}`}
+          preserveAspectRatio="none"
+        >
+          <Path d={`${steps}V${HEIGHT}H0Z`} fill={colors.primaryTint} />
+          <Path
+            d={steps}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2}
+            vectorEffect="non-scaling-stroke"
+          />
+        </Svg>
         <Stack row wrap justify="space-between">
           {ends.map(end => (
             <Text key={end} variant="caption" color="muted">
@@ -90,10 +97,5 @@ const RiskScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  bars: { marginBottom: 4 },
-  bar: { borderTopWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryTint },
-});
 
 export default RiskScreen;
