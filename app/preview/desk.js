@@ -41,6 +41,10 @@ async function showDemo() {
 bindSwitch(document.getElementById('flightMode'), phone.settings.flightMode, flightMode =>
   phone.set({ flightMode }),
 );
+bindSwitch(document.getElementById('largeText'), phone.settings.fontScale > 1, on => {
+  phone.set({ fontScale: on ? 2 : 1 });
+  location.reload();
+});
 for (const input of app.querySelectorAll('[data-permission]')) {
   const { permission } = input.dataset;
   bindSwitch(input, phone.settings.denied.includes(permission), on => {

@@ -21,6 +21,7 @@
         <output id="sms" dir="auto">None yet.</output>
         <h2>Phone</h2>
         <label><input type="checkbox" id="flightMode" /> Flight mode</label>
+        <label><input type="checkbox" id="largeText" /> Text at 200%</label>
         <label><input type="checkbox" data-permission="location" /> Deny location</label>
         <label><input type="checkbox" data-permission="notifications" /> Deny notifications</label>
         <h2>Server</h2>

@@ -1,5 +1,5 @@
 const KEY = 'phone';
-const DEFAULTS = { flightMode: false, denied: [], ownerRecognised: true };
+const DEFAULTS = { flightMode: false, fontScale: 1, denied: [], ownerRecognised: true };
 
 const stored = () => ({
   ...DEFAULTS,

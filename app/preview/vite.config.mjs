@@ -1,6 +1,8 @@
+import { join } from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 import standIns from './standIns.js';
 
+const reactNative = join(import.meta.dirname, 'reactNative.jsx');
 // Some libraries ship TypeScript, and two ship JSX in .js files.
 const extensions = [
   '.web.js',
@@ -31,7 +33,7 @@ export default defineConfig({
   define: { global: 'globalThis', __DEV__: false },
   resolve: {
     extensions,
-    alias: [['react-native', 'react-native-web'], ...standIns].map(([name, replacement]) => ({
+    alias: [['react-native', reactNative], ...standIns].map(([name, replacement]) => ({
       find: new RegExp(`^${name}$`),
       replacement,
     })),

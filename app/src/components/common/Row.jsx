@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/tokens';
 import Icon from './Icon';
-import IconDisc from './IconDisc';
+import LeadingDisc from './LeadingDisc';
 import Press from './Press';
 import Stack from './Stack';
 import Text from './Text';
@@ -22,7 +22,7 @@ const Row = ({
   const Frame = onPress ? Press : View;
   return (
     <Frame {...(onPress && { onPress })} style={[styles.row, !bare && styles.framed]} {...rest}>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      {leading ?? (icon && <LeadingDisc icon={icon} tone={tone} />)}
       <Stack grow gap={2}>
         <Text variant="strong">{title}</Text>
         {Boolean(subtitle) && <Text variant="small">{subtitle}</Text>}

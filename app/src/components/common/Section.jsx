@@ -6,7 +6,7 @@ import Text from './Text';
 /** A heading over its content. `group` gives a menu's small capitals; `action` a link beside it. */
 const Section = ({ title, group, action, children }) => (
   <Stack gap="sm">
-    <Stack row>
+    <Stack row wrap gap={0} justify="space-between">
       <Text variant={group ? 'overline' : 'section'} heading style={styles.title}>
         {title}
       </Text>
@@ -17,7 +17,7 @@ const Section = ({ title, group, action, children }) => (
 );
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });
 
 export default Section;

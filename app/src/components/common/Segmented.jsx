@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
+    minWidth: TARGET,
     maxWidth: '100%',
     minHeight: TARGET,
     justifyContent: 'center',

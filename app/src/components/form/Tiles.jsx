@@ -37,7 +37,6 @@ const Tiles = ({ label, options, value, onChange }) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,10 @@
-import IconDisc from '../common/IconDisc';
+import LeadingDisc from '../common/LeadingDisc';
 import Stack from '../common/Stack';
 
 /** The top of a record's card: a tinted tile beside `children`, its lines of text. */
 const Headline = ({ icon, tone, trailing, children }) => (
   <Stack row>
-    <IconDisc square size={54} icon={icon} tone={tone} />
+    <LeadingDisc square size={54} icon={icon} tone={tone} />
     <Stack grow gap={2}>
       {children}
     </Stack>

@@ -3,7 +3,6 @@ import { checkReading } from '@rafiq/rules/vitals/reading';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { now } from '../../../api/clock';
 import Card from '../../../components/common/Card';
@@ -21,6 +20,7 @@ import Toggle from '../../../components/form/Toggle';
 import { useAppForm } from '../../../components/form/useAppForm';
 import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
 import { useFamily } from '../../../hooks/useFamily';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useText } from '../../../hooks/useText';
 import { foresee, submitReadings } from '../../../services/healthRecord';
 import { worstFirst } from '../../../services/healthRecord/unsent';
@@ -58,7 +58,7 @@ function validate(input) {
 
 const ValueFields = ({ form, kind, unit }) => {
   const { t } = useText();
-  const sideBySide = useWindowDimensions().fontScale < 1.3;
+  const sideBySide = !useLargeText();
   const number = (name, label) => (
     <TextField
       form={form}

@@ -2,6 +2,7 @@ import { leftToRight } from '@rafiq/rules/common/input';
 import { isActive, isUsable } from '@rafiq/rules/preApprovals/state';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
+import MoneyFigure from '../../../components/common/MoneyFigure';
 import Row from '../../../components/common/Row';
 import Screen from '../../../components/common/Screen';
 import Section from '../../../components/common/Section';
@@ -27,7 +28,7 @@ const ExpectedShare = ({ expected: { share, cost, currency }, decided }) => {
         <Text variant="label">
           {t(decided ? 'preApprovals.share' : 'preApprovals.shareIfApproved')}
         </Text>
-        <Text variant="figure">{money(share, currency)}</Text>
+        <MoneyFigure amount={share} currency={currency} />
         <Text variant="small">{t('preApprovals.shareOf', { cost: money(cost, currency) })}</Text>
       </Stack>
     </Card>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApiList } from '../../../api/queries';
 import Button from '../../../components/common/Button';
-import IconDisc from '../../../components/common/IconDisc';
+import LeadingDisc from '../../../components/common/LeadingDisc';
 import ListScreen from '../../../components/common/ListScreen';
 import Pill from '../../../components/common/Pill';
 import Row from '../../../components/common/Row';
@@ -75,7 +75,7 @@ const OffersScreen = () => {
         items={query.items?.filter(({ validTo }) => validTo >= today)}
         renderItem={offer => (
           <Row
-            leading={<IconDisc {...MARKS[offer.category]} size={54} square />}
+            leading={<LeadingDisc {...MARKS[offer.category]} size={54} square />}
             title={local(offer, 'title')}
             subtitle={local(offer, 'partner')}
             onPress={() => setOpen(offer)}

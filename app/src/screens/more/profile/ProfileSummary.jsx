@@ -39,9 +39,9 @@ const ProfileSummary = ({ member, children }) => {
             {t('profile.born', { date: date(member.dateOfBirth) })}
           </Text>
         </Stack>
-        <Stack row gap="sm" align="flex-start" style={styles.strip}>
+        <Stack row wrap gap="sm" align="flex-start" style={styles.strip}>
           {cells.map(([label, value]) => (
-            <Stack key={label} grow gap={0} accessible>
+            <Stack key={label} gap={0} accessible style={styles.cell}>
               <Text variant="row" color={value ? 'heading' : 'label'} center>
                 {value ?? t('profile.notSet')}
               </Text>
@@ -77,6 +77,7 @@ const ProfileSummary = ({ member, children }) => {
 
 const styles = StyleSheet.create({
   strip: { padding: space.md, borderRadius: radius.row, backgroundColor: colors.inset },
+  cell: { flexGrow: 1, minWidth: '30%' },
 });
 
 export default ProfileSummary;

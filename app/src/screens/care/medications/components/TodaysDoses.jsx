@@ -8,6 +8,7 @@ import Row from '../../../../components/common/Row';
 import Text from '../../../../components/common/Text';
 import NotSent from '../../../../components/records/NotSent';
 import { useAction } from '../../../../hooks/useAction';
+import { useLargeText } from '../../../../hooks/useLargeText';
 import { useText } from '../../../../hooks/useText';
 import { submitChange } from '../unsent';
 import { useMedications } from '../useMedications';
@@ -15,6 +16,7 @@ import { useMedications } from '../useMedications';
 /** A member's doses for the phone's today, to tick off. It draws nothing if there are none. */
 const TodaysDoses = ({ member, children }) => {
   const { t, local } = useText();
+  const largeText = useLargeText();
   const date = format(useNow(), 'yyyy-MM-dd');
   const doses = dosesOn(useMedications(member.id).medications, date);
   const [toggle] = useAction(({ medication: { id }, time, taken }) =>
@@ -54,9 +56,11 @@ const TodaysDoses = ({ member, children }) => {
           }
           title={local(dose.medication)}
           subtitle={local(dose.medication, 'dose')}
-          trailing={<Text variant="strong">{dose.time}</Text>}
+          trailing={!largeText && <Text variant="strong">{dose.time}</Text>}
           onPress={() => toggle(dose)}
-        />
+        >
+          {largeText && <Text variant="strong">{dose.time}</Text>}
+        </Row>
       ))}
       {doses.some(({ medication }) => medication.unsentDose) && <NotSent offlineOnly />}
       {children}

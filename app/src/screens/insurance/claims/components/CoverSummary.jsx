@@ -1,6 +1,7 @@
 import { useApi } from '../../../../api/queries';
 import Button from '../../../../components/common/Button';
 import HeroCard from '../../../../components/common/HeroCard';
+import MoneyFigure from '../../../../components/common/MoneyFigure';
 import Pairs from '../../../../components/common/Pairs';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
@@ -28,9 +29,7 @@ const CoverSummary = ({ member }) => {
         <Text variant="overline" color="onPrimary">
           {t('cover.covered')}
         </Text>
-        <Text variant="figure" color="white">
-          {benefits ? money(covered, currency) : '—'}
-        </Text>
+        <MoneyFigure color="white" amount={covered} currency={currency} />
       </Stack>
       <Pairs
         onDark

@@ -1,6 +1,7 @@
 import { leftToRight } from '@rafiq/rules/common/input';
 import { StyleSheet, View } from 'react-native';
 import HeroCard from '../../../../components/common/HeroCard';
+import MoneyFigure from '../../../../components/common/MoneyFigure';
 import Pill from '../../../../components/common/Pill';
 import Stack from '../../../../components/common/Stack';
 import Text from '../../../../components/common/Text';
@@ -33,11 +34,11 @@ const ClaimHero = ({ claim }) => {
         <Text variant="overline" color="onPrimary">
           {t(captionOf(claim))}
         </Text>
-        <Text variant="figure" color="white">
-          {approvedAmount
-            ? money(approvedAmount, payoutCurrency)
-            : money(claim.amount, claim.currency)}
-        </Text>
+        <MoneyFigure
+          color="white"
+          amount={approvedAmount || claim.amount}
+          currency={approvedAmount ? payoutCurrency : claim.currency}
+        />
         {claim.type === 'provider' && claim.breakdown && (
           <Text variant="row" color="white">
             {`${t('payout.memberShare')}: ${money(claim.memberShare, payoutCurrency)}`}
@@ -58,6 +59,7 @@ const ClaimHero = ({ claim }) => {
               variant="caption"
               color={index < reached ? 'white' : 'onPrimary'}
               numberOfLines={1}
+              allowFontScaling={false}
             >
               {t(`claim.stage.${stage}`)}
             </Text>
