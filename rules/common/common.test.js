@@ -72,7 +72,8 @@ test('amounts are read as people type them', () => {
 test('an amount is refused, never rounded or guessed', () => {
   const cases = [
     ['2.755', 'SAR', 'amountDecimals'],
-    ['1.500', 'SAR', 'amountDecimals'],
+    ['1.500', 'SAR', 'amountAmbiguous'],
+    ['1.000', 'JPY', 'amountDecimals'],
     ['1,250', 'KWD', 'amountAmbiguous'],
     ['-5', 'SAR', 'amountNegative'],
     ['1e3', 'SAR', 'amountInvalid'],

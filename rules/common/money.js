@@ -18,6 +18,8 @@ const EXPONENTS = Object.fromEntries(
   ),
 );
 const MAX_WHOLE_DIGITS = 11;
+/** By a currency's decimals, the amounts whose one mark reads both ways: 1.500 riyals, 1,250 dinars. */
+const THOUSANDS_OR_DECIMALS = { 2: /^[1-9]\d{0,2}\.\d\d0$/, 3: /^[1-9]\d{0,2},\d{3}$/ };
 
 /** What receipts call the region's currencies, beside their codes. The Arabic symbol is first. */
 const NAMES = {
@@ -51,10 +53,10 @@ function withoutLabel(text, currency) {
 
 /** Rewrites grouped digits and a decimal comma as plain `1234.5`. */
 function plainDecimal(text, exponent) {
-  if (/^[1-9]\d{0,2},\d{3}$/.test(text) && exponent === 3) {
+  if (THOUSANDS_OR_DECIMALS[exponent]?.test(text)) {
     throw new Problem('amountAmbiguous', {
-      large: text.replace(',', ''),
-      small: text.replace(',', '.'),
+      large: text.replace(/[.,]/, ''),
+      small: String(Number(text.replace(',', '.'))),
     });
   }
   if (/^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(text)) return text.replace(/,/g, '');
@@ -76,7 +78,7 @@ export function toMinor(amount, currency) {
   const parts = /^(?=\.?\d)0*(\d*)(?:\.(\d*))?$/.exec(plainDecimal(text, exponent));
   if (!parts) throw new Problem('amountInvalid');
   const [, whole, written = ''] = parts;
-  // "1500.00" yen is exact, but "1.500" riyals may be a thousand and a half.
+  // "1500.00" yen is exact, but "1.000" may be a thousand.
   const fraction = written.length === 3 ? written : written.replace(/0+$/, '');
   if (fraction.length > exponent) {
     throw new Problem('amountDecimals', { currency, count: exponent });

@@ -39,15 +39,15 @@ export default {
       ar: 'أدخل المبلغ بالأرقام، مثل 250.50.',
     },
     amountOtherCurrency: {
-      en: 'This amount names a currency other than {{currency}}. Choose the one on the receipt.',
-      ar: 'هذا المبلغ مكتوب بعملة غير {{currency}}. اختر العملة المذكورة في الإيصال.',
+      en: 'This amount names a currency other than {{currency}}. Correct the amount or the currency.',
+      ar: 'هذا المبلغ مكتوب بعملة غير {{currency}}. صحّح المبلغ أو العملة.',
     },
     amountZero: { en: 'The amount must be above 0.', ar: 'يجب أن يكون المبلغ أكبر من صفر.' },
     amountNegative: { en: 'The amount cannot be negative.', ar: 'لا يمكن أن يكون المبلغ سالبًا.' },
     amountTooLarge: { en: 'This amount is too large.', ar: 'هذا المبلغ أكبر من المسموح.' },
     amountAmbiguous: {
-      en: 'The comma can be read two ways. Write {{large}} or {{small}}.',
-      ar: 'يمكن قراءة الفاصلة بطريقتين. اكتب {{large}} أو {{small}}.',
+      en: 'This amount can be read two ways. Write {{large}} or {{small}}.',
+      ar: 'يمكن قراءة هذا المبلغ بطريقتين. اكتب {{large}} أو {{small}}.',
     },
     amountDecimals: {
       en: {
