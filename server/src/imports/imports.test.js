@@ -246,6 +246,27 @@ test('a provider keeps what a later file leaves out', async () => {
   assert.equal(items[0].city, 'Riyadh');
 });
 
+test('a class or tier in another letter case is the same one', async () => {
+  const member = principal();
+  await load('members', [member]);
+  const shouted = { ...member, class: 'a', networkTier: 'GOLD' };
+  assert.deepEqual(counts(await load('members', [shouted])), [0, 0, 1]);
+
+  const clinic = tier => ({
+    code: `T${(serial += 1)}`,
+    type: 'clinic',
+    name: tier,
+    lat: 24,
+    lng: 46,
+    tier,
+  });
+  await load('providers', ['Pearl', 'pearl'].map(clinic));
+  const family = await server.family();
+  const { tiers } = await family.get('/providers/filters');
+  assert.equal(tiers.filter(tier => /pearl/i.test(tier)).length, 1);
+  assert.equal((await family.get('/providers?tier=Pearl')).items.length, 2);
+});
+
 test('a public list of facilities imports with only its headers mapped', needsSamples, async () => {
   const file = await readFile(samplePath('data', 'facilities.csv'));
   const answer = await load('providers', file, 'columns=code=id,name=name_en');

@@ -21,6 +21,8 @@ const distanceFrom = ({
   cos(radians(lat)) * cos(radians(${lat})) * sin(radians(lng - ${lng}) / 2) ^ 2
 )))) / 100`;
 
+const anyCase = column => sql`lower(${sql.ref(column)})`;
+
 /** A page of the network: nearest first when a position is given, else by name. */
 export function searchProviders(db, query) {
   const { q = '', specialty, lat, lng, withinKm } = query;
@@ -29,7 +31,7 @@ export function searchProviders(db, query) {
 
   let select = db.selectFrom('providers').selectAll().where(sql.ref('active'));
   for (const column of ['type', 'tier', 'city']) {
-    if (query[column]) select = select.where(column, '=', query[column]);
+    if (query[column]) select = select.where(anyCase(column), '=', sql`lower(${query[column]})`);
   }
   for (const word of searchWords(q)) select = select.where('searchText', 'like', `%${word}%`);
   if (specialty) select = select.where(sql`${specialty} = any(specialties)`);
@@ -58,9 +60,9 @@ export async function filtersOf(db) {
       .selectFrom('providers')
       .where(sql.ref('active'))
       .where(column, 'is not', null)
-      .groupBy(column)
-      .select(column)
-      .orderBy(column);
+      .groupBy(anyCase(column))
+      .select(eb => eb.fn.min(column).as(column))
+      .orderBy(anyCase(column));
   const [cities, tiers] = await Promise.all([
     listed('city')
       .select(eb => eb.fn.max('cityAr').as('cityAr'))

@@ -78,6 +78,13 @@ const COVER = ['class', 'networkTier', 'endDate'];
 export const compare = ctx =>
   runAll(
     ctx,
+    // A class or tier that differs only in letter case is no change.
+    ...['class', 'network_tier'].map(
+      column => `update incoming i set ${column} = c.${column}
+      from members m join covers c on c.member_id = m.id
+      where (m.member_key, c.policy_no) = (i.member_key, i.policy_no)
+        and c.${column} <> i.${column} and lower(c.${column}) = lower(i.${column})`,
+    ),
     `create temp table people on commit drop as
     select i.*, coalesce(m.id, gen_random_uuid()) as id, m.id is null as is_new,
       coalesce(m.user_id, case when i.relation = 'self' then gen_random_uuid() end) as user_id,
