@@ -1,5 +1,5 @@
 import { toMajor } from '@rafiq/rules/common/money';
-import { json } from '../core/db/sql.js';
+import { json, updating } from '../core/db/sql.js';
 import { runHooks } from '../core/hooks.js';
 import { ownerOf } from '../members/queries.js';
 
@@ -50,7 +50,7 @@ export async function announce(ctx, claim, before, { event = claim.status, ...da
 export async function changeClaim(ctx, before, changes, step) {
   const stored = { version: before.version + 1, updatedAt: ctx.now, ...changes };
   const { db, send } = ctx;
-  send(db.updateTable('claims').set(toColumns(stored)).where('id', '=', before.id));
+  send(updating('claims', before.id, toColumns(stored)));
   const { userId } = before.userId
     ? before
     : await db.selectFrom('claims').select(OWNER).where('id', '=', before.id).executeTakeFirst();

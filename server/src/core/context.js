@@ -18,6 +18,6 @@ export function createContext(services, { actor = SYSTEM, language = 'en', ...re
   const now = services.clock.now();
   const today = todayIn(services.config.timeZone, now);
   const t = services.translate[language];
-  // Node 20 takes ten times as long to add fields after a spread.
-  return Object.assign({}, services, rest, { actor, language, t, now, today });
+  // Node 20 builds a large object several times slower if it starts with a spread.
+  return { actor, language, t, now, today, ...services, ...rest };
 }

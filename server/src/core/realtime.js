@@ -6,7 +6,7 @@ import { languageOf } from './i18n.js';
 import { presentNotification } from './notification.js';
 import { perform } from './perform.js';
 
-const GATHER_MS = 10;
+const GATHER_MS = 25;
 
 async function answerEvent(services, socket, operation, body) {
   const { token, language: asked } = socket.handshake.auth;

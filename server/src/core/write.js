@@ -56,7 +56,8 @@ function store(send, { now, actor }, { audit, timeline, notifications, key, answ
 export async function write(ctx, work) {
   const pending = { audit: [], timeline: [], notifications: [], afterCommit: [] };
   const result = await ctx.db.pipelined(async (db, send) => {
-    const outcome = await work(Object.assign({}, ctx, effectsFor(ctx, pending), { db, send }));
+    // As in `createContext`, a field comes before the spreads.
+    const outcome = await work({ now: ctx.now, ...ctx, ...effectsFor(ctx, pending), db, send });
     store(send, ctx, pending);
     return outcome;
   });

@@ -1,12 +1,11 @@
 import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
-import pg from 'pg';
 import { Connection } from './connection.js';
-import { snakeCase } from './names.js';
+import { identifier } from './names.js';
 
 /** Kysely's CamelCasePlugin would copy each query's tree and each row to do the same. */
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   visitIdentifier({ name }) {
-    this.append(pg.escapeIdentifier(snakeCase(name)));
+    this.append(identifier(name));
   }
 }
 

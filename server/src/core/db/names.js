@@ -1,4 +1,5 @@
 // The code's names are camelCase, and the database's are snake_case.
+import pg from 'pg';
 
 function remembering(convert) {
   const known = new Map();
@@ -12,3 +13,5 @@ export const camelCase = remembering(name =>
 export const snakeCase = remembering(name =>
   name.replace(/(?<=[^A-Z])[A-Z]/g, '_$&').toLowerCase(),
 );
+
+export const identifier = remembering(name => pg.escapeIdentifier(snakeCase(name)));

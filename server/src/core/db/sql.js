@@ -1,7 +1,18 @@
 import { sql } from 'kysely';
+import { identifier } from './names.js';
 
 /** Runs fixed SQL with `$1`, `$2`… It is for the busiest paths, where building a query shows. */
 export const query = (db, text, parameters) => db.executeQuery({ sql: text, parameters });
+
+/** The statement that stores a row's defined `fields`, for those same paths. */
+export function updating(table, id, fields) {
+  const names = Object.keys(fields).filter(name => fields[name] !== undefined);
+  const columns = names.map((name, index) => `${identifier(name)} = $${index + 2}`);
+  return {
+    sql: `update ${identifier(table)} set ${columns} where id = $1`,
+    parameters: [id, ...names.map(name => fields[name])],
+  };
+}
 
 /** A value for a jsonb column. Unwrapped, pg would send an array as a PostgreSQL array. */
 export const json = value => JSON.stringify(value);
