@@ -7,7 +7,8 @@ import { listQuery, page } from '../core/page.js';
 import { memberNamed } from '../members/queries.js';
 import { claimPresenter, SUMMARY_COLUMNS } from './present.js';
 
-const OWES_DECISION = sql`is_open and (status in ('submitted', 'in_review')
+// An index has this condition. Said twice, it misleads the planner into sorting the whole queue.
+const OWES_DECISION = sql`(status in ('submitted', 'in_review')
   or (appeal_status = 'open' and status <> 'info_needed'))`;
 
 const QUEUES = {
@@ -55,16 +56,16 @@ export async function listQueue(ctx) {
   const { status, memberId, type, assignee, overdue, dueBy, olderThanDays, lookAlike } = query;
   const queue = query.queue ?? (status || memberId ? undefined : 'decide');
   const sort = query.sort ?? (queue === 'decide' ? 'due' : 'age');
+  const byDueDate = sort === 'due' || overdue !== undefined || dueBy;
   const conditions = [
-    sort === 'due' && OWES_DECISION,
+    byDueDate && queue !== 'decide' && OWES_DECISION,
     QUEUES[queue],
     status && sql`status = ${status}`,
     type && sql`type = ${type}`,
     memberId && sql`member_id = ${(await memberNamed(db, memberId)).id}`,
     assignee && sql`assignee_id is not distinct from ${await assigneeNamed(ctx, assignee)}`,
-    overdue !== undefined &&
-      sql`${OWES_DECISION} and due_date ${sql.raw(overdue ? '<' : '>=')} ${today}`,
-    dueBy && sql`${OWES_DECISION} and due_date <= ${dueBy}`,
+    overdue !== undefined && sql`due_date ${sql.raw(overdue ? '<' : '>=')} ${today}`,
+    dueBy && sql`due_date <= ${dueBy}`,
     olderThanDays && sql`created_at <= ${new Date(now - olderThanDays * DAY)}`,
     lookAlike !== undefined && sql`(look_alikes <> '{}') = ${lookAlike}`,
   ];

@@ -51,7 +51,8 @@ export const up = script(`
   create index on claims (member_id, service_date);
   create index on claims (member_id) where is_open;
   create index on claims (status, created_at, id);
-  create index on claims (due_date, id) where is_open;
+  create index on claims (due_date, id)
+    where status in ('submitted', 'in_review') or (appeal_status = 'open' and status <> 'info_needed');
   create index on claims (asked_at) where asked_at is not null;
 
   -- A receipt without a claim was uploaded by a request that has not committed.
