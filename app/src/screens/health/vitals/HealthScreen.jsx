@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -28,6 +28,7 @@ import { useRange, useVitals } from './useVitals';
 import VitalCard from './VitalCard';
 
 const SHOWN_ALERTS = 2;
+const CARDS_IN_VIEW = 3;
 const opening = path => () => openLink(`rafiq://${path}`);
 
 const Hero = ({ member, twin }) => {
@@ -100,19 +101,24 @@ const SummaryRow = ({ member }) => {
   );
 };
 
+/** A card that cannot be in view with the range picker is redrawn after those that can. */
+const LinkedCard = ({ vital, age, inView }) => {
+  const deferred = useDeferredValue(vital);
+  const shown = inView ? vital : deferred;
+  return useMemo(
+    () => <VitalCard vital={shown} age={age} onPress={opening(`vitals/${shown.kind}`)} />,
+    [shown, age],
+  );
+};
+
 /** The cards begin below the first screenful, so they are drawn just after it. */
 const VitalCards = ({ record }) => {
   const vitals = useVitals(record);
   if (!useDeferredValue(true, false)) return <Skeleton />;
   return [...vitals]
     .sort((a, b) => Boolean(b.latest) - Boolean(a.latest))
-    .map(vital => (
-      <VitalCard
-        key={vital.kind}
-        vital={vital}
-        age={record.age}
-        onPress={opening(`vitals/${vital.kind}`)}
-      />
+    .map((vital, index) => (
+      <LinkedCard key={vital.kind} vital={vital} age={record.age} inView={index < CARDS_IN_VIEW} />
     ));
 };
 
@@ -145,7 +151,7 @@ const HealthScreen = () => {
             <Section title={t('health.vitals')}>
               <Stack>
                 <RangePicker />
-                <VitalCards record={record} />
+                <VitalCards key={member.id} record={record} />
               </Stack>
             </Section>
           </>
