@@ -22,6 +22,6 @@ export const up = script(`
     search_text text not null
   );
   create index on providers (name, id) where active;
-  create index on providers (city, name, id) where active;
+  create index on providers (lower(city), name, id) where active;
   create index on providers (lat) where active;
 `);
