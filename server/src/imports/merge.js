@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
+import { snakeCase } from '../core/db/names.js';
 import { lock } from '../core/db/sql.js';
 import { applyAllOrNone } from './all-or-none.js';
 import { MAX_LISTED } from './limits.js';
-import { runAll, snakeCase } from './sql.js';
+import { runAll } from './sql.js';
 
 /** Unpacks a run's batches into the temporary table `incoming`, typed by the kind's `table`. */
 async function loadIncoming(ctx, kind, runId) {

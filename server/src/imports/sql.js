@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
+import { snakeCase } from '../core/db/names.js';
 
 /** Runs statements that take no parameters, in order. */
 export async function runAll({ db }, ...statements) {
   for (const statement of statements) await sql.raw(statement).execute(db);
 }
-
-export const snakeCase = name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** A text array of the named fields in which a given value differs from the stored one. */
 export function changedFields(given, stored, fields) {

@@ -2,9 +2,10 @@ import { joi } from '@rafiq/rules/common/schema';
 import { providerFields, providerRow } from '@rafiq/rules/providers/provider';
 import texts from '@rafiq/rules/providers/texts';
 import { sql } from 'kysely';
+import { snakeCase } from '../../core/db/names.js';
 import { anyOf } from '../../core/db/sql.js';
 import { cell } from '../read/cells.js';
-import { changedFields, disagreements, runAll, snakeCase } from '../sql.js';
+import { changedFields, disagreements, runAll } from '../sql.js';
 
 export const roles = ['admin'];
 
