@@ -44,8 +44,9 @@ function withoutLabel(text, currency) {
   const key = name => foldSearch(name).replace(/[.\s]|s$/g, '');
   const [label] = LABEL.exec(text) ?? [];
   if (!label) return text;
+  const written = key(label);
   const isNamed = code =>
-    [code, SIGNS[code], ...(NAMES[code] ?? [])].some(name => name && key(name) === key(label));
+    [code, SIGNS[code], ...(NAMES[code] ?? [])].some(name => name && key(name) === written);
   if (isNamed(currency)) return text.replace(LABEL, '');
   if (CURRENCIES.some(isNamed)) throw new Problem('amountOtherCurrency', { currency });
   return text;
